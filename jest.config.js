@@ -1,0 +1,66 @@
+// Node reads TZ once per process, so it is set here, before the workers start.
+process.env.TZ = process.env.TEST_TIME_ZONE ?? 'Europe/Berlin';
+
+const aliases = {
+  '^@/(.*)$': '<rootDir>/frontend/$1',
+  '^@contracts/(.*)$': '<rootDir>/contracts/$1',
+  '^@dev/(.*)$': '<rootDir>/dev/$1',
+  '^@test/(.*)$': '<rootDir>/test/$1',
+};
+
+const nodeProject = {
+  testEnvironment: 'node',
+  moduleNameMapper: aliases,
+  modulePathIgnorePatterns: ['<rootDir>/output/'],
+  transform: {
+    '\\.ts$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'],
+      },
+    ],
+  },
+};
+
+const untranspiledPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  'sonner-native',
+  'color',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'node',
+      testMatch: ['<rootDir>/test/{unit,backend,time-zones}/**/*.test.ts'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'browser',
+      testMatch: ['<rootDir>/test/browser/**/*.test.ts'],
+    },
+    {
+      displayName: 'app',
+      preset: 'jest-expo/ios',
+      testMatch: ['<rootDir>/test/{app,adapters}/**/*.test.{ts,tsx}'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      moduleNameMapper: {
+        ...aliases,
+        '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+      },
+      modulePathIgnorePatterns: ['<rootDir>/output/'],
+      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setupApp.ts'],
+      transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')}))`],
+    },
+  ],
+};
