@@ -34,3 +34,19 @@ export const templateLayoutSchema = z.object({
   orientation: z.enum(['portrait', 'landscape']),
 });
 export type TemplateLayout = z.infer<typeof templateLayoutSchema>;
+
+export const EXTRACT_TEMPLATE_PATH = '/extract-template';
+
+/** Strict, so that a client that sends anything besides the photo and the language is rejected. */
+export const extractTemplateRequestSchema = z.strictObject({
+  imageBase64: z.string().min(1),
+  language: languageSchema,
+});
+export type ExtractTemplateRequest = z.infer<typeof extractTemplateRequestSchema>;
+
+export const MAX_SOURCE_MODEL_LENGTH = 200;
+
+export const extractTemplateResponseSchema = templateLayoutSchema.extend({
+  sourceModel: z.string().max(MAX_SOURCE_MODEL_LENGTH).optional(),
+});
+export type ExtractTemplateResponse = z.infer<typeof extractTemplateResponseSchema>;
