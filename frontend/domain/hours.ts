@@ -1,0 +1,19 @@
+/** Hours are integers that count hundredths of an hour, so sums have no floating-point error. */
+import type { BillingTerms } from '@/models/customer';
+
+/** Rounds half up. */
+export function convertToHundredths(minutes: number): number {
+  return Math.floor((minutes * 100 + 30) / 60);
+}
+
+export function roundMinutes(minutes: number, terms: BillingTerms): number {
+  const { roundingMinutes, roundingMode } = terms;
+  if (roundingMinutes === 0) return minutes;
+  const round = roundingMode === 'up' ? Math.ceil : Math.round;
+  return round(minutes / roundingMinutes) * roundingMinutes;
+}
+
+/** Returns hundredths of a person-day, rounded half up. */
+export function convertToPersonDays(hundredths: number, hoursPerPersonDay: number): number {
+  return Math.round((hundredths * 100) / Math.round(hoursPerPersonDay * 100));
+}

@@ -1,0 +1,16 @@
+export { backup } from './backup';
+export { common } from './common';
+export { csvImport } from './csvImport';
+export { customers } from './customers';
+export { dataFile } from './dataFile';
+export { entries } from './entries';
+export { licenses } from './licenses';
+export { monthCheck } from './monthCheck';
+export { settings } from './settings';
+export { sheet } from './sheet';
+export { signing } from './signing';
+export { template } from './template';
+export { terms } from './terms';
+export { timesheets } from './timesheets';
+export { track } from './track';
+export { year } from './year';

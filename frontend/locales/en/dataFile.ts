@@ -1,0 +1,3 @@
+import type { dataFile as german } from '../de/dataFile';
+
+export const dataFile: typeof german = {};

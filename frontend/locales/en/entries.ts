@@ -1,0 +1,3 @@
+import type { entries as german } from '../de/entries';
+
+export const entries: typeof german = {};

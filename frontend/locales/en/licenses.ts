@@ -1,0 +1,3 @@
+import type { licenses as german } from '../de/licenses';
+
+export const licenses: typeof german = {};

@@ -1,0 +1,3 @@
+import type { monthCheck as german } from '../de/monthCheck';
+
+export const monthCheck: typeof german = {};

@@ -1,0 +1,3 @@
+import type { signing as german } from '../de/signing';
+
+export const signing: typeof german = {};

@@ -1,0 +1,3 @@
+import type { terms as german } from '../de/terms';
+
+export const terms: typeof german = {};

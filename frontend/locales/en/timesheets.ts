@@ -1,0 +1,3 @@
+import type { timesheets as german } from '../de/timesheets';
+
+export const timesheets: typeof german = {};

@@ -1,0 +1,3 @@
+import type { track as german } from '../de/track';
+
+export const track: typeof german = {};
