@@ -49,7 +49,7 @@ export interface Header {
 
 const HOURS_UNIT = /\b(h|hrs?|hours?|std|stunden?)\b/i;
 const MINUTES_UNIT = /\b(min|mins|minutes?|minuten)\b/i;
-const UNIT_SUFFIX = /[([].*|\s(in )?(h|hrs?|hours|std|stunden|min|mins|minutes|minuten)\.?$/;
+const UNIT_SUFFIX = /[([].*|[\s/](in )?(h|hrs?|hours|std|stunden|min|mins|minutes|minuten)\.?$/;
 const DATE_OR_TIME = /^\d+[.:/-]\d/;
 const UMLAUTS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue' };
 

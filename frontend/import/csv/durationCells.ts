@@ -31,6 +31,12 @@ export function isPositiveDuration(text: string): boolean {
   return (NUMBER.test(text) ? parseNumber(text) : (parseMinutesWithUnit(text) ?? 0)) > 0;
 }
 
+/** True for a small number in a break column without a unit. */
+export function mayBeHours(text: string, unit: BreakUnit | undefined): boolean {
+  const amount = parseNumber(text);
+  return !unit && amount > 0 && amount < MAX_BREAK_HOURS;
+}
+
 /**
  * A blank cell is no break. A number has the column's `unit`, by default minutes.
  * With `hasFractionalBreaks`, the column may hold hours, so a small whole number is ambiguous too.
@@ -47,9 +53,8 @@ export function parseBreak(
   const amount = parseNumber(text);
   if (unit === 'hours') return { minutes: Math.round(amount * 60) };
 
-  const mayBeHours =
-    !unit && amount > 0 && amount < MAX_BREAK_HOURS && (hasFractionalBreaks || /[.,]/.test(text));
-  return mayBeHours || !Number.isInteger(amount)
+  const suggestsHours = hasFractionalBreaks || /[.,]/.test(text);
+  return (suggestsHours && mayBeHours(text, unit)) || !Number.isInteger(amount)
     ? { code: 'ambiguousBreak', value: text }
     : { minutes: amount };
 }

@@ -5,7 +5,7 @@ import { MAX_NAME_LENGTH, type WorkMode } from '@/models/fields';
 import { MAX_DESCRIPTION_LENGTH, type EntryTimes } from '@/models/timeEntry';
 
 import type { DateOrder } from './dateCells';
-import { isDifferentDuration, parseBreak } from './durationCells';
+import { isDifferentDuration, mayBeHours, parseBreak } from './durationCells';
 import { parseMode } from './modeCells';
 import { isRowError, type RowError, type RowWarning } from './problems';
 import type { CsvRow } from './rows';
@@ -47,6 +47,7 @@ export function parseRow(row: CsvRow, conventions: FileConventions): ParsedRow |
   if (isDifferentDuration(row.duration, [elapsedMinutes, elapsedMinutes - rowBreak.minutes])) {
     warnings.push({ code: 'durationDiffers', value: row.duration });
   }
+  if (mayBeHours(row.break, row.breakUnit)) warnings.push({ code: 'shortBreak', value: row.break });
   if (row.mode && !work.mode) warnings.push({ code: 'unknownMode', value: row.mode });
   return { parts: times.parts, mode: work.mode, warnings };
 }

@@ -19,6 +19,7 @@ type RowErrorCode =
   | 'missingEnd'
   | 'missingUser'
   | 'invalidDate'
+  | 'serialDate'
   | 'invalidTime'
   | 'timeDoesNotExist'
   | 'equalTimes'
@@ -31,7 +32,7 @@ type RowErrorCode =
   | 'descriptionTooLong'
   | 'nameTooLong';
 
-type RowWarningCode = 'endsNextDay' | 'durationDiffers' | 'unknownMode';
+type RowWarningCode = 'endsNextDay' | 'durationDiffers' | 'shortBreak' | 'unknownMode';
 
 /** Why a row is not imported. `value` is the cell's text. */
 export interface RowError {

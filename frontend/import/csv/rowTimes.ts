@@ -16,6 +16,11 @@ interface RowRange extends MinuteRange {
   isNextDayAssumed: boolean;
 }
 
+/** A spreadsheet's day number counts from 1900 or from 1904, and the file does not say which. */
+function createDateError(value: string): RowError {
+  return { code: /^\d{5}([.,]\d+)?$/.test(value) ? 'serialDate' : 'invalidDate', value };
+}
+
 function getSecondOfDay({ minuteOfDay, second }: ClockTime): number {
   return minuteOfDay * 60 + second;
 }
@@ -33,10 +38,10 @@ function resolveEpochMinute(date: string, { minuteOfDay, utcOffsetMinutes }: Clo
 export function resolveRowRange(row: CsvRow, dateOrder: DateOrder): RowRange | RowError {
   if (!row.date) return { code: 'missingDate' };
   const date = parseDate(row.date, dateOrder);
-  if (!date) return { code: 'invalidDate', value: row.date };
+  if (!date) return createDateError(row.date);
   const hasOtherEndDate = row.endDate !== '' && row.endDate !== row.date;
   const statedEndDate = hasOtherEndDate ? parseDate(row.endDate, dateOrder) : date;
-  if (!statedEndDate) return { code: 'invalidDate', value: row.endDate };
+  if (!statedEndDate) return createDateError(row.endDate);
 
   if (!row.start) return { code: 'missingStart' };
   const startTime = parseTime(row.start);

@@ -76,10 +76,9 @@ function isWorkFree(row: CsvRow, cells: string[]): boolean {
     return hasNoTimes && !endsOnOtherDay && !isPositiveDuration(row.duration);
   }
   if (hasNoTimes || !DIGIT.test(row.date + row.start + row.end)) return true;
-  const hasBothTimes = parseTime(row.start) && parseTime(row.end);
-  return (
-    TOTALS_LABEL.test(row.date) || (!hasBothTimes && cells.some((cell) => TOTALS_LABEL.test(cell)))
-  );
+  if (TOTALS_LABEL.test(row.date)) return true;
+  // A customer or description can start like a totals label, so a row with a start time stays.
+  return !parseTime(row.start) && cells.some((cell) => TOTALS_LABEL.test(cell));
 }
 
 /** Detects a row whose values are not below their labels, because a delimiter is extra or missing. */

@@ -11,7 +11,8 @@ export interface ClockTime {
 const MINUTES_PER_DAY = 24 * 60;
 const TIME =
   /^(\d{1,2})(?:([:.])([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?)?\s*(?:([ap])\.?\s?m\.?|(uhr|h)|(z|utc|[+-]\d\d:?\d\d))?$/i;
-const DATE_AND_TIME = /^(.*?\d[./ -].*?\d)(?:T|,?\s+)(\d{1,2}:\d\d.*|\d{1,2}\s*(?:[ap]m|uhr))$/i;
+const DATE_AND_TIME =
+  /^(.{0,30}?\d[.,/ -].{0,20}?\d)(?:T|,?\s+)(\d{1,2}:\d\d.*|\d{1,2}\s*(?:[ap]m|uhr))$/i;
 
 function parseUtcOffset(text: string): number {
   if (!/^[+-]/.test(text)) return 0;

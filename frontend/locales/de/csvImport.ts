@@ -38,6 +38,8 @@ export const csvImport = {
     missingEnd: 'Das Ende fehlt.',
     missingUser: 'Die Zeile nennt keine Person.',
     invalidDate: '„{{value}}“ ist kein gültiges Datum. Schreibe es wie 17.02.2025.',
+    serialDate:
+      '„{{value}}“ ist eine Zahl und kein Datum. Formatiere die Spalte in deiner Tabelle als Datum.',
     invalidTime: '„{{value}}“ ist keine eindeutige Uhrzeit. Schreibe sie wie 08:30.',
     timeDoesNotExist: 'Die Uhrzeit {{value}} gibt es an diesem Tag wegen der Zeitumstellung nicht.',
     equalTimes: 'Beginn und Ende sind gleich.',
@@ -55,6 +57,8 @@ export const csvImport = {
     endsNextDay: 'Das Ende {{value}} liegt vor dem Beginn und zählt deshalb zum nächsten Tag.',
     durationDiffers:
       'Die Dauer „{{value}}“ passt nicht zu Beginn, Ende und Pause. Importiert werden die Uhrzeiten.',
+    shortBreak:
+      'Die Pause „{{value}}“ zählt als Minuten. Nenne die Spalte „Pause (Std.)“, wenn sie Stunden enthält.',
     unknownMode: '„{{value}}“ ist weder „Remote“ noch „Vor Ort“. Es gilt die Vorgabe des Projekts.',
   },
 };

@@ -38,6 +38,8 @@ export const csvImport: typeof german = {
     missingEnd: 'The end is missing.',
     missingUser: 'The row names no person.',
     invalidDate: '“{{value}}” is not a valid date. Write it like 2025-02-17.',
+    serialDate:
+      '“{{value}}” is a number, not a date. Format the column as a date in your spreadsheet.',
     invalidTime: '“{{value}}” is not a clear time of day. Write it like 08:30.',
     timeDoesNotExist: 'The time {{value}} doesn’t exist on that day because the clocks go forward.',
     equalTimes: 'The start and the end are the same.',
@@ -55,6 +57,8 @@ export const csvImport: typeof german = {
     endsNextDay: 'The end {{value}} is before the start, so it counts as the next day.',
     durationDiffers:
       'The duration “{{value}}” doesn’t match the start, end and break. The times are what is imported.',
+    shortBreak:
+      'The break “{{value}}” counts as minutes. Name the column “Break (h)” if it holds hours.',
     unknownMode: '“{{value}}” is neither “Remote” nor “On-site”. The project’s default applies.',
   },
 };
