@@ -31,7 +31,7 @@ export interface CsvAnswers {
   customer?: CustomerChoice;
 }
 
-export interface CsvPlanContext {
+interface CsvPlanContext {
   data: AppData;
   createId: () => string;
   now: Date;

@@ -22,7 +22,7 @@ export interface CsvFile {
   users: string[];
 }
 
-export type CsvReadResult = { file: CsvFile } | { problem: CsvProblem };
+type CsvReadResult = { file: CsvFile } | { problem: CsvProblem };
 
 const DELIMITERS = [',', ';', '\t'];
 const HEADER_SEARCH_RECORD_COUNT = 100;
