@@ -17,7 +17,7 @@ import { readSheetFonts } from './sheetFonts';
 async function renderTimesheets(options: RenderOptions): Promise<void> {
   const { month, language, outputDirectory } = options;
   const commandLocalizer = getLocalizer(language);
-  const data = await readInputFile(options.filePath, commandLocalizer);
+  const data = await readInputFile(options, commandLocalizer);
   const timesheets = buildMonthTimesheets(data, month);
   if (timesheets.length === 0) throw new Error(`${options.filePath} has no entries in ${month}`);
 

@@ -4,7 +4,13 @@ import type { Localizer } from '@/locales/localizer';
 import { renderClosing } from './html/closing';
 import { renderHeader } from './html/header';
 import { escapeHtml, renderText } from './html/markup';
-import { renderStylesheet, SIZES, TEXT_STYLES, type SheetFonts } from './html/stylesheet';
+import {
+  renderStylesheet,
+  SIZES,
+  TEXT_STYLES,
+  type RowDensity,
+  type SheetFonts,
+} from './html/stylesheet';
 import { renderDayRow, renderTableHead, renderTotalsRow } from './html/table';
 import { sizeColumns } from './layout/columnWidths';
 import { getPageFormat, getPrintableSize, type PageFormat } from './layout/pageFormat';
@@ -25,15 +31,32 @@ export interface PrintDocument extends PageFormat {
  */
 const POINTS_PER_PIXEL = 0.807;
 
-/** From loose to tight. A sheet takes the first padding that fits it on one page. */
+/** From loose to tight, in pixels. */
+const DESCRIPTION_FONT_SIZES = [TEXT_STYLES.cell.fontSize, 10, 9];
 const ROW_PADDINGS = [10, 8, 6, 4, 2];
-const MULTI_PAGE_ROW_PADDING = 6;
+const MULTI_PAGE_DENSITY: RowDensity = {
+  descriptionFontSize: TEXT_STYLES.cell.fontSize,
+  rowPadding: 6,
+};
+const MAX_UNSPLIT_LINE_COUNT = 20;
 
-function fitRows(segments: RowSegment[], metrics: Omit<PageMetrics, 'rowPadding'>) {
-  const paginate = (rowPadding: number) => paginateRows(segments, { ...metrics, rowPadding });
-  const rowPadding =
-    ROW_PADDINGS.find((padding) => paginate(padding).length === 1) ?? MULTI_PAGE_ROW_PADDING;
-  return { rowPadding, pages: paginate(rowPadding) };
+/** Takes the loosest density that fits the rows on one page, if there is one. */
+function fitRows(
+  wrapRows: (fontSize: number) => RowSegment[],
+  metrics: Omit<PageMetrics, 'rowPadding'>,
+): { density: RowDensity; pages: RowSegment[][] } {
+  for (const descriptionFontSize of DESCRIPTION_FONT_SIZES) {
+    const segments = wrapRows(descriptionFontSize);
+    for (const rowPadding of ROW_PADDINGS) {
+      const pages = paginateRows(segments, { ...metrics, rowPadding });
+      if (pages.length === 1) return { density: { descriptionFontSize, rowPadding }, pages };
+    }
+  }
+  const { descriptionFontSize, rowPadding } = MULTI_PAGE_DENSITY;
+  return {
+    density: MULTI_PAGE_DENSITY,
+    pages: paginateRows(wrapRows(descriptionFontSize), { ...metrics, rowPadding }),
+  };
 }
 
 /** Each page is its own table, because WebKit does not repeat a table's head across pages. */
@@ -56,12 +79,19 @@ export function renderTimesheetHtml(
   const footer = renderText(content.footer, 'note', width - SIZES.pageNumberWidth);
   const contentHeight = height - footer.height;
 
-  const segments = listRowSegments(timesheet.rows, columns, tableMetrics, localizer);
-  const { pages, rowPadding } = fitRows(segments, {
+  const wrapRows = (descriptionFontSize: number) =>
+    listRowSegments(
+      timesheet.rows,
+      columns,
+      { ...tableMetrics, fontSize: descriptionFontSize },
+      localizer,
+    );
+  const { pages, density } = fitRows(wrapRows, {
     pageHeight: contentHeight - tableHead.height - SIZES.blockGap,
     headerHeight: header.height,
     closingHeight: totalsRow.height + closing.height,
     lineHeight,
+    maxUnsplitLineCount: MAX_UNSPLIT_LINE_COUNT,
   });
 
   function renderPage(pageSegments: RowSegment[], index: number): string {
@@ -86,7 +116,7 @@ ${isLast ? closing.html : ''}
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${escapeHtml(`${localizer.t('sheet.title')} · ${content.footer}`)}</title>
-<style>${renderStylesheet(fonts, contentHeight, rowPadding)}</style>
+<style>${renderStylesheet(fonts, contentHeight, density)}</style>
 </head>
 <body>${pages.map(renderPage).join('\n')}</body>
 </html>`;

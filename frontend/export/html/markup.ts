@@ -27,7 +27,7 @@ export function renderText(text: string, styleName: TextStyleName, width: number
   };
 }
 
-export function joinHtml(blocks: HtmlBlock[]): string {
+function joinHtml(blocks: HtmlBlock[]): string {
   return blocks.map((block) => block.html).join('');
 }
 

@@ -23,6 +23,11 @@ export const SIZES = {
   pageNumberWidth: 100,
 };
 
+export interface RowDensity {
+  descriptionFontSize: number;
+  rowPadding: number;
+}
+
 /** Base64 TTF data of Nunito 400, 700 and 800. */
 export interface SheetFonts {
   regular: string;
@@ -44,7 +49,7 @@ const textRules = Object.entries(TEXT_STYLES)
 export function renderStylesheet(
   fonts: SheetFonts,
   pageHeight: number,
-  rowPadding: number,
+  { descriptionFontSize, rowPadding }: RowDensity,
 ): string {
   const rule = `1px solid ${colors.onSurface}`;
   return `
@@ -80,7 +85,7 @@ th, td { text-align: left; vertical-align: top; }
 th { padding: ${SIZES.outerRowPadding / 2}px ${SIZES.cellPaddingX}px; vertical-align: bottom; background: ${colors.primaryContainer}; color: ${colors.onPrimaryContainer}; }
 td { padding: ${rowPadding / 2}px ${SIZES.cellPaddingX}px ${rowPadding / 2 - 1}px; border-bottom: 1px solid ${colors.outlineVariant}; }
 td:empty::before { content: '\\00a0'; }
-td.description { white-space: pre-line; }
+.day .description { font-size: ${descriptionFontSize}px; white-space: pre-line; }
 .right { text-align: right; }
 .day-off td { background: ${colors.surfaceVariant}; }
 .totals td { padding-top: ${SIZES.outerRowPadding / 2}px; padding-bottom: ${SIZES.outerRowPadding / 2 - 2}px; border-top: 2px solid ${colors.onSurface}; border-bottom: 0; }

@@ -9,7 +9,7 @@ export interface RowSegment {
   isContinuation: boolean;
 }
 
-/** In pixels. */
+/** Heights are pixels. */
 export interface PageMetrics {
   /** The height that a page has for rows. */
   pageHeight: number;
@@ -20,10 +20,9 @@ export interface PageMetrics {
   lineHeight: number;
   /** The height of a row besides its lines. */
   rowPadding: number;
+  /** A row of up to this many lines moves to the next page as a whole. */
+  maxUnsplitLineCount: number;
 }
-
-/** A row of up to this many lines moves to the next page as a whole. */
-const MAX_UNSPLIT_LINE_COUNT = 16;
 
 export function splitSegment(segment: RowSegment, lineCount: number): [RowSegment, RowSegment] {
   return [
@@ -45,7 +44,7 @@ export function paginateRows(segments: RowSegment[], metrics: PageMetrics): RowS
     const height = lineCount * lineHeight + rowPadding;
     const reservedHeight = queue.length === 0 ? metrics.closingHeight : 0;
     const fittingLineCount = Math.floor((freeHeight - rowPadding) / lineHeight);
-    const isSplittable = lineCount > MAX_UNSPLIT_LINE_COUNT && fittingLineCount > 0;
+    const isSplittable = lineCount > metrics.maxUnsplitLineCount && fittingLineCount > 0;
     const isBlankPage = freeHeight === pageHeight;
 
     if (height + reservedHeight <= freeHeight || (isBlankPage && !isSplittable)) {

@@ -74,7 +74,7 @@ export function renderCellFormat(style: CellStyle): string {
     `<xf numFmtId="${numberFormatId}" fontId="${getKeyIndex(FONTS, style.font)}"` +
     ` fillId="${getKeyIndex(FILLS, style.fill)}" borderId="${getKeyIndex(BORDERS, style.border)}"` +
     ' xfId="0" applyNumberFormat="1" applyFont="1" applyFill="1" applyBorder="1" applyAlignment="1">' +
-    `<alignment horizontal="${isRightAligned ? 'right' : 'left'}" indent="1"` +
+    `<alignment ${isRightAligned ? 'horizontal="right"' : 'horizontal="left" indent="1"'}` +
     ` vertical="${isVerticallyCentered ? 'center' : 'top'}" wrapText="1"/></xf>`
   );
 }

@@ -9,8 +9,8 @@ import type { CellStyle } from './cellStyles';
 /** Arial at 10 pt, with 6% to spare, because spreadsheet programs differ in where they wrap. */
 export const FONT_SIZE = 14.1;
 export const LINE_HEIGHT = 17;
-export const ROW_PADDING = 3;
-export const CELL_PADDING = 18;
+export const ROW_PADDING = 4;
+export const CELL_PADDING = 14;
 /** Excel limits a row to 409 pt, or 545 pixels. */
 export const MAX_ROW_LINE_COUNT = 30;
 

@@ -4,7 +4,12 @@ import type { Localizer } from '@/locales/localizer';
 
 import { sizeColumns, type SizedColumn, type TableMetrics } from '../layout/columnWidths';
 import { getPageFormat, getPrintableSize } from '../layout/pageFormat';
-import { paginateRows, splitSegment, type RowSegment } from '../layout/pagination';
+import {
+  paginateRows,
+  splitSegment,
+  type PageMetrics,
+  type RowSegment,
+} from '../layout/pagination';
 import { listRowSegments } from '../layout/rowSegments';
 import { buildSheetContent, type SheetColumn } from '../sheetContent';
 
@@ -21,12 +26,14 @@ import {
 } from './grid';
 import { createDayRow, createLabelRow, createTotalsRow, type RowRange } from './tableRows';
 
-/** A pixel is 0.75 pt on screen. Fitting the table to the page prints it at about 75%. */
-const POINTS_PER_PIXEL = 0.56;
+/** A pixel is 0.75 pt on screen. Fitting the table to the page prints it at about 80%. */
+const POINTS_PER_PIXEL = 0.6;
 /** Leaves room for the footer and for programs that print the table a little larger. */
 const USABLE_HEIGHT_SHARE = 0.9;
+/** A sheet up to this much higher than a page is scaled down to one page. */
+const MAX_SINGLE_PAGE_RATIO = 1.35;
 /** The first column also holds the labels of the header fields. */
-const MIN_FIRST_COLUMN_WIDTH = 140;
+const MIN_FIRST_COLUMN_WIDTH = 144;
 /** The worksheet prints dates with their year. */
 const MIN_DATE_COLUMN_WIDTH = 104;
 
@@ -48,6 +55,12 @@ function limitRowHeight(segment: RowSegment): RowSegment[] {
   if (segment.lines.length <= MAX_ROW_LINE_COUNT) return [segment];
   const [head, tail] = splitSegment(segment, MAX_ROW_LINE_COUNT);
   return [head, ...limitRowHeight(tail)];
+}
+
+function fitRows(segments: RowSegment[], metrics: PageMetrics): RowSegment[][] {
+  const pageHeight = metrics.pageHeight * MAX_SINGLE_PAGE_RATIO;
+  const scaledPages = paginateRows(segments, { ...metrics, pageHeight });
+  return scaledPages.length === 1 ? scaledPages : paginateRows(segments, metrics);
 }
 
 function sumHeights(rows: GridRow[]): number {
@@ -82,13 +95,14 @@ export function buildTimesheetGrid(timesheet: Timesheet, localizer: Localizer): 
   const segments = listRowSegments(timesheet.rows, columns, metrics, localizer).flatMap(
     limitRowHeight,
   );
-  const pages = paginateRows(segments, {
+  const pages = fitRows(segments, {
     pageHeight: printableSize.height * USABLE_HEIGHT_SHARE - labelRow.height,
     headerHeight: sumHeights(headerRows),
     // Pagination can add rows, which changes the range of the sums but not these heights.
     closingHeight: sumHeights(createFinalRows(segments.length)),
     lineHeight: LINE_HEIGHT,
     rowPadding: ROW_PADDING,
+    maxUnsplitLineCount: MAX_ROW_LINE_COUNT,
   });
   const dayRows = pages.flat().map((segment) => createDayRow(segment, columns, localizer));
 

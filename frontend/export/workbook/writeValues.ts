@@ -84,5 +84,6 @@ export function writeValues(
       { Name: '_xlnm.Print_Titles', Sheet: 0, Ref: `'${grid.name}'!${labelRow}:${labelRow}` },
     ],
   };
-  return new Uint8Array(write(workbook, { type: 'array', bookType: 'xlsx', bookSST: true }));
+  // Without Node's Buffer, the type `buffer` gives a Uint8Array.
+  return write(workbook, { type: 'buffer', bookType: 'xlsx', bookSST: true });
 }

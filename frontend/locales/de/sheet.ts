@@ -22,7 +22,7 @@ export const sheet = {
   workDays_other: 'Stunden an {{count}} Arbeitstagen',
   hourTotals: { remote: 'Stunden remote', onsite: 'Stunden vor Ort', total: 'Stunden gesamt' },
   personDays: 'Personentage',
-  personDaysAt: 'Personentage zu je {{hours}} Std.',
+  personDaysAt: 'Personentage ({{hours}} h)',
   notes: {
     nearest:
       'Die Arbeitszeit ist je Tag, getrennt nach remote und vor Ort, kaufmännisch auf {{minutes}} Minuten gerundet.',

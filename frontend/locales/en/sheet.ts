@@ -24,7 +24,7 @@ export const sheet: typeof german = {
   workDays_other: 'hours on {{count}} working days',
   hourTotals: { remote: 'Remote hours', onsite: 'On-site hours', total: 'Total hours' },
   personDays: 'Person-days',
-  personDaysAt: 'Person-days of {{hours}} h',
+  personDaysAt: 'Person-days ({{hours}} h)',
   notes: {
     nearest: "Each day's remote and on-site time is rounded to the nearest {{minutes}} minutes.",
     up: "Each day's remote and on-site time is rounded up to a multiple of {{minutes}} minutes.",
