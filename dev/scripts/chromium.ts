@@ -8,7 +8,7 @@ import type { PrintDocument } from '@/export/timesheetHtml';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const { CHROMIUM_PATH, PATH = '' }: Record<string, string | undefined> = process.env;
   if (CHROMIUM_PATH) {
     if (!existsSync(CHROMIUM_PATH))
       throw new Error(`CHROMIUM_PATH does not exist: ${CHROMIUM_PATH}`);

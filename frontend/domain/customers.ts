@@ -58,6 +58,36 @@ export function updateProject(data: AppData, id: string, changes: Partial<Projec
   return saveProject(data, { ...getById(data.projects, id), ...changes });
 }
 
+/** Adds a customer with one project, so that tracking can start at once. */
+export function addCustomer(
+  data: AppData,
+  customer: Customer,
+  project: Pick<Project, 'id' | 'name'>,
+): AppData {
+  return saveProject(saveCustomer(data, customer), {
+    ...project,
+    customerId: customer.id,
+    color: customer.color,
+    defaultMode: data.settings.defaultMode,
+    archived: false,
+  });
+}
+
+/** Projects that have the customer's colour follow it to the new one. */
+export function editCustomer(
+  data: AppData,
+  id: string,
+  fields: Pick<Customer, 'name' | 'reference' | 'color'>,
+): AppData {
+  const previousColor = getById(data.customers, id).color;
+  const projects = data.projects.map((project) =>
+    project.customerId === id && project.color === previousColor
+      ? { ...project, color: fields.color }
+      : project,
+  );
+  return updateCustomer({ ...data, projects }, id, fields);
+}
+
 export function isProjectInUse(data: AppData, projectId: string): boolean {
   return (
     data.runningTimer?.projectId === projectId ||

@@ -3,11 +3,13 @@ import type { RunningTimer } from '@/models/runningTimer';
 import type { EntryTimes } from '@/models/timeEntry';
 
 import { applyBreak, type BreakErrorCode } from './breaks';
+import { shiftDate } from './calendar';
 import {
   convertToEpochMinute,
   convertToLocalEndTime,
   convertToLocalTime,
   getEpochMinute,
+  normalizeEndTime,
   resolveLocalTime,
 } from './localTime';
 import { splitAtMidnight } from './midnightSplit';
@@ -58,6 +60,15 @@ export function createRunInput(timer: RunningTimer, stoppedAt: Date): RunInput {
   const start = getEpochMinute(new Date(timer.startedAt));
   const end = Math.max(start + 1, getEpochMinute(getRunEnd(timer, stoppedAt)));
   return { start: convertToLocalTime(start), end: convertToLocalEndTime(end), breakText: null };
+}
+
+/**
+ * A picked end of 00:00 means 24:00 on the start's day. On a later day it is that day's first
+ * minute, which shows as 24:00 of the day before.
+ */
+export function createEndInput(startDate: string, date: string, time: string): TimeInput {
+  const isLaterMidnight = time === '00:00' && date > startDate;
+  return { date: isLaterMidnight ? shiftDate(date, -1) : date, time: normalizeEndTime(time) };
 }
 
 function resolveEpochMinute({ date, time, utcOffsetMinutes }: TimeInput): number | undefined {

@@ -1,1 +1,75 @@
-export const backup = {};
+export const backup = {
+  sectionTitle: 'Sicherung',
+  toggle: 'iCloud-Backup',
+  now: 'Jetzt sichern',
+  restore: 'Aus Backup wiederherstellen',
+  never: 'Noch nie gesichert',
+  lastToday: 'Zuletzt heute, {{time}}',
+  last: 'Zuletzt am {{date}}, {{time}}',
+  saved: 'Backup gespeichert',
+  failed: 'Das Backup ist fehlgeschlagen.',
+  failures: {
+    notSignedIn: 'Du bist nicht bei iCloud angemeldet, oder iCloud Drive ist für Monatsblatt aus.',
+    noSpace: 'Es ist nicht genug Speicher frei.',
+    timeout: 'iCloud hat die Datei nicht rechtzeitig geladen. Prüfe die Internetverbindung.',
+    unknown: 'iCloud hat einen Fehler gemeldet. Versuche es später noch einmal.',
+  },
+  exportJson: 'Alle Daten exportieren (JSON)',
+  importJson: 'JSON importieren',
+  unreadableFile: 'Die Datei ließ sich nicht öffnen.',
+  refusedTitle: 'Nichts übernommen',
+  unchanged: 'Deine Daten sind unverändert.',
+  counts: {
+    customers_one: '1 Kunde',
+    customers_other: '{{text}} Kunden',
+    entries_one: '1 Eintrag',
+    entries_other: '{{text}} Einträge',
+  },
+  replace: {
+    title: 'Alle Daten ersetzen?',
+    message:
+      'Stand vom {{date}}: {{fileCounts}}\nJetzt in der App: {{currentCounts}}\n\nWas jetzt in der App ist, bleibt als lokale Kopie erhalten.',
+    confirm: 'Ersetzen',
+    done: 'Daten übernommen',
+  },
+  list: {
+    hint: 'Wiederherstellen ersetzt alle Daten in der App. Vorher siehst du, was der Stand enthält.',
+    device: 'Auf diesem Gerät',
+    cloud: 'iCloud',
+    loading: 'Backups werden gesucht',
+    reload: 'Erneut suchen',
+    unavailable: 'iCloud ist nicht erreichbar',
+    noBackups: 'Keine Backups gefunden',
+    noBackupsHint: 'Nach einer Neuinstallation kann iCloud einige Minuten brauchen.',
+    noSnapshots: 'Noch keine lokale Kopie',
+    noSnapshotsHint: 'Die App legt täglich und vor jedem Import eine an.',
+    thisInstallation: 'Von dieser Installation',
+    otherInstallation: 'Von einer anderen Installation ({{id}})',
+    kinds: {
+      daily: 'Tägliche Kopie',
+      beforeImport: 'Vor Import oder Wiederherstellung',
+    },
+  },
+  download: {
+    title: 'Backup wird geladen',
+    message: 'Das kann bis zu einer Minute dauern.',
+  },
+  recovery: {
+    header: 'Datenrettung',
+    title: 'Deine Daten ließen sich nicht laden',
+    restart:
+      'Bitte starte die App zuerst neu: Wische sie im App-Umschalter nach oben und öffne sie wieder. Oft ist dann alles wieder da. Bis dahin wird nichts verändert.',
+    stillFailing: 'Neustart hat nicht geholfen',
+    choose: 'Wähle den Stand, mit dem du weiterarbeiten möchtest.',
+    startEmpty: 'Ohne Daten neu beginnen',
+    startEmptyTitle: 'Ohne Daten beginnen?',
+    startEmptyMessage:
+      'Die nicht lesbaren Daten gehen verloren. Lokale Kopien und iCloud-Backups findest du weiter in den Einstellungen.',
+    startEmptyConfirm: 'Neu beginnen',
+  },
+  newerVersion: {
+    title: 'Bitte aktualisiere die App',
+    message:
+      'Deine Daten stammen aus einer neueren Version von Monatsblatt. Sie bleiben unverändert und öffnen sich nach dem Update im App Store.',
+  },
+};

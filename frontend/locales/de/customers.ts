@@ -1,1 +1,40 @@
-export const customers = {};
+export const customers = {
+  add: 'Kunde anlegen',
+  newTitle: 'Neuer Kunde',
+  editTitle: 'Kunde bearbeiten',
+  saved: 'Kunde gespeichert',
+  name: 'Name',
+  reference: 'Kontakt oder Referenz',
+  referencePlaceholder: 'Optional, z. B. Bestellnummer',
+  firstProject: 'Erstes Projekt',
+  defaultProjectName: 'Allgemein',
+  hoursIn: 'Stunden im {{month}}',
+  projectCount_one: '1 Projekt',
+  projectCount_other: '{{count}} Projekte',
+  projects: 'Projekte',
+  addProject: 'Projekt hinzufügen',
+  newProjectTitle: 'Neues Projekt',
+  editProjectTitle: 'Projekt bearbeiten',
+  projectName: 'Projektname',
+  projectSaved: 'Projekt gespeichert',
+  archive: 'Archivieren',
+  archived: 'Archiviert',
+  archivedDone: '„{{name}}“ archiviert',
+  archivedHint: 'Archiviert. Über das Menü oben holst du es zurück.',
+  restore: 'Wiederherstellen',
+  restored: '„{{name}}“ wiederhergestellt',
+  delete: {
+    customerTitle: 'Kunde löschen?',
+    customerMessage: '„{{name}}“ wird samt Projekten und Vorlage gelöscht.',
+    projectTitle: 'Projekt löschen?',
+    projectMessage: '„{{name}}“ wird gelöscht.',
+    done: '„{{name}}“ gelöscht',
+  },
+  deleteBlocked: {
+    title: 'Löschen nicht möglich',
+    message:
+      'Für „{{name}}“ gibt es Einträge oder einen laufenden Timer. Archivieren blendet es aus der Auswahl aus; die Nachweise bleiben erhalten.',
+    archivedMessage:
+      'Für „{{name}}“ gibt es Einträge oder einen laufenden Timer. Es bleibt deshalb im Archiv.',
+  },
+};

@@ -1,1 +1,61 @@
-export const entries = {};
+export const entries = {
+  add: 'Eintrag hinzufügen',
+  newTitle: 'Neuer Eintrag',
+  editTitle: 'Eintrag bearbeiten',
+  duplicate: 'Für heute duplizieren',
+  allCustomers: 'Alle',
+  saved_one: 'Eintrag gespeichert',
+  saved_other: '{{count}} Einträge gespeichert',
+  empty: {
+    title: 'Noch keine Einträge.',
+    message: 'Starte den Timer oder trage mit + eine Zeit nach.',
+    action: 'Zum Timer',
+  },
+  search: {
+    label: 'Tätigkeiten durchsuchen',
+    placeholder: 'In allen Monaten suchen',
+    close: 'Suche schließen',
+    emptyTitle: 'Nichts gefunden',
+    emptyMessage: 'Versuche ein anderes Wort oder wähle alle Kunden.',
+  },
+  fields: {
+    project: 'Projekt',
+    date: 'Datum',
+    start: 'Beginn',
+    end: 'Ende',
+    break: 'Pause in Minuten',
+    description: 'Tätigkeit',
+  },
+  descriptionPlaceholder: 'Woran hast du gearbeitet?',
+  automaticBreak: 'Automatisch: {{minutes}}',
+  noBreak: 'Keine Pause',
+  noBreakShort: 'Keine',
+  breakOf: '{{minutes}} Minuten Pause',
+  calculation: {
+    automatic: '{{duration}} − {{break}} automatische Pause',
+    typed: '{{duration}} − {{break}} Pause',
+    none: '{{duration}} ohne Pause',
+    invalid: 'Prüfe die Zeiten und die Pause.',
+  },
+  errors: {
+    endNotAfterStart: 'Das Ende muss nach dem Beginn liegen.',
+    longerThanDay: 'Ein Eintrag umfasst höchstens einen Tag.',
+    timeDoesNotExist: 'Diese Uhrzeit entfällt wegen der Zeitumstellung.',
+    onlyPause: 'In dieser Zeit war der Timer pausiert.',
+    breakNotANumber: 'Gib ganze Minuten ein, zum Beispiel 30.',
+    breakTooLong: 'Die Pause ist länger als der Eintrag.',
+  },
+  warnings: {
+    overlapTitle: 'Zeiten überschneiden sich',
+    overlap: 'Am {{date}} gibt es schon {{times}} für {{project}}.',
+    sheetResetTitle: 'Status wird zurückgesetzt',
+    sheetReset:
+      'Der Nachweis {{month}} für {{customer}} steht auf „{{status}}“. Die Änderung setzt ihn auf „Erfasst“ zurück und entfernt Unterschriften.',
+    saveAnyway: 'Trotzdem speichern',
+  },
+  delete: {
+    title: 'Eintrag löschen?',
+    message: 'Das lässt sich nicht rückgängig machen.',
+    done: 'Eintrag gelöscht',
+  },
+};

@@ -1,10 +1,10 @@
 export { backup } from './backup';
 export { common } from './common';
 export { csvImport } from './csvImport';
+export { csvReview } from './csvReview';
 export { customers } from './customers';
 export { dataFile } from './dataFile';
 export { entries } from './entries';
-export { licenses } from './licenses';
 export { monthCheck } from './monthCheck';
 export { settings } from './settings';
 export { sheet } from './sheet';

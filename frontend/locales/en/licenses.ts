@@ -1,3 +1,0 @@
-import type { licenses as german } from '../de/licenses';
-
-export const licenses: typeof german = {};

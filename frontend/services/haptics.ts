@@ -1,0 +1,4 @@
+export interface Haptics {
+  playImpact(): void;
+  playSuccess(): void;
+}
