@@ -1,0 +1,50 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { ConfirmContext, type Confirm, type ConfirmRequest } from '@/hooks/useConfirm';
+
+import { Dialog } from './Dialog';
+import { DialogButtons } from './DialogButtons';
+
+interface PendingRequest extends ConfirmRequest {
+  resolve: (isConfirmed: boolean) => void;
+}
+
+export function ConfirmProvider({ children }: { children: ReactNode }) {
+  const [pendingRequest, setPendingRequest] = useState<PendingRequest>();
+
+  const confirm = useCallback<Confirm>((request) => {
+    Keyboard.dismiss();
+    return new Promise((resolve) =>
+      setPendingRequest((replacedRequest) => {
+        replacedRequest?.resolve(false);
+        return { ...request, resolve };
+      }),
+    );
+  }, []);
+
+  function answer(isConfirmed: boolean) {
+    setPendingRequest(undefined);
+    pendingRequest?.resolve(isConfirmed);
+  }
+
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {pendingRequest && (
+        <Dialog
+          title={pendingRequest.title}
+          message={pendingRequest.message}
+          onDismiss={() => answer(false)}
+          actions={
+            <DialogButtons
+              {...pendingRequest}
+              onConfirm={() => answer(true)}
+              onCancel={() => answer(false)}
+            />
+          }
+        />
+      )}
+    </ConfirmContext>
+  );
+}

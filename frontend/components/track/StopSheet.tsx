@@ -1,0 +1,17 @@
+import { useRef } from 'react';
+
+import type { StopRequest } from '@/hooks/useTimer';
+
+import { BottomSheet } from '../modals/BottomSheet';
+import { StopForm, type DescriptionDraft } from './StopForm';
+
+/** Stays mounted while closed, so that a typed description survives swiping the sheet away. */
+export function StopSheet({ request, onClose }: { request?: StopRequest; onClose: () => void }) {
+  const draftRef = useRef<DescriptionDraft>(undefined);
+  if (!request) return null;
+  return (
+    <BottomSheet onClose={onClose}>
+      <StopForm request={request} draftRef={draftRef} onClose={onClose} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,14 @@
+import { updateSettings } from '@/domain/settings';
+import type { Settings } from '@/models/settings';
+
+import { useCommit } from './useCommit';
+import { useTable } from './useSession';
+
+export function useSettings() {
+  const commit = useCommit();
+  return {
+    settings: useTable('settings'),
+    saveSettings: (changes: Partial<Settings>, successMessage?: string) =>
+      commit((data) => updateSettings(data, changes), successMessage),
+  };
+}
