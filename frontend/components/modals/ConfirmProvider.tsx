@@ -1,5 +1,6 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { Portal } from 'react-native-paper';
 
 import { ConfirmContext, type Confirm, type ConfirmRequest } from '@/hooks/useConfirm';
 
@@ -30,21 +31,24 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
-      {pendingRequest && (
-        <Dialog
-          title={pendingRequest.title}
-          message={pendingRequest.message}
-          onDismiss={() => answer(false)}
-          actions={
-            <DialogButtons
-              {...pendingRequest}
-              onConfirm={() => answer(true)}
-              onCancel={() => answer(false)}
-            />
-          }
-        />
-      )}
+      {/* With this host, portal content such as the Stop sheet is inside the context. */}
+      <Portal.Host>
+        {children}
+        {pendingRequest && (
+          <Dialog
+            title={pendingRequest.title}
+            message={pendingRequest.message}
+            onDismiss={() => answer(false)}
+            actions={
+              <DialogButtons
+                {...pendingRequest}
+                onConfirm={() => answer(true)}
+                onCancel={() => answer(false)}
+              />
+            }
+          />
+        )}
+      </Portal.Host>
     </ConfirmContext>
   );
 }

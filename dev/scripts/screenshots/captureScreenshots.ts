@@ -1,0 +1,90 @@
+/** Captures every screen and state. Arguments narrow the run to the names that start with them. */
+import type { Browser } from 'playwright-core';
+
+import { languageSchema, type Language } from '@contracts/templateExtraction';
+
+import { getLocalizer } from '@/locales/localizer';
+
+import { launchChromium } from '../chromium';
+import { ensureDevServer, PREVIEW_URL } from '../devServer';
+import { createPreviewDriver } from '../previewDriver';
+import { CUSTOMER_SCREENSHOTS } from './customerScreenshots';
+import { DATA_SCREENSHOTS } from './dataScreenshots';
+import type { Screenshot } from './screenshot';
+import { TIMESHEET_SCREENSHOTS } from './timesheetScreenshots';
+import { TRACKING_SCREENSHOTS } from './trackingScreenshots';
+
+const OUTPUT_DIRECTORY = 'output/screenshots';
+const NOW = '2026-03-12T14:45';
+const ANIMATION_MS = 700;
+const RELAYOUT_MS = 350;
+const BUNDLE_TIMEOUT_MS = 180_000;
+
+/** A current iPhone, and the smallest one. */
+const PHONES = [
+  { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+  { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+] as const;
+
+const SCREENSHOTS = {
+  ...TRACKING_SCREENSHOTS,
+  ...TIMESHEET_SCREENSHOTS,
+  ...CUSTOMER_SCREENSHOTS,
+  ...DATA_SCREENSHOTS,
+};
+
+async function captureState(
+  browser: Browser,
+  name: string,
+  screenshot: Screenshot,
+  language: Language,
+) {
+  for (const { width, height, insets } of PHONES) {
+    const page = await browser.newPage({
+      locale: language,
+      timezoneId: 'Europe/Berlin',
+      deviceScaleFactor: 2,
+      viewport: { width, height: screenshot.height ?? height },
+    });
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.goto(`${PREVIEW_URL}/?now=${NOW}&${screenshot.query ?? ''}`, {
+      timeout: BUNDLE_TIMEOUT_MS,
+    });
+    // Expo's error overlay would cover the app's own crash screen.
+    await page.addStyleTag({ content: 'body > :not(#root) { display: none !important }' });
+    await page.getByRole('heading').first().waitFor();
+    await screenshot.steps?.({ ...createPreviewDriver(page), ...getLocalizer(language) });
+    await page.waitForTimeout(ANIMATION_MS);
+
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(RELAYOUT_MS);
+      await page.screenshot({
+        path: `${OUTPUT_DIRECTORY}/${language}-${colorScheme}-${width}/${name}.png`,
+      });
+    }
+    await page.close();
+  }
+}
+
+async function captureScreenshots(prefixes: string[]): Promise<void> {
+  const stopServer = await ensureDevServer();
+  const browser = await launchChromium();
+  for (const [name, screenshot] of Object.entries(SCREENSHOTS)) {
+    if (prefixes.length > 0 && !prefixes.some((prefix) => name.startsWith(prefix))) continue;
+    try {
+      await Promise.all(
+        languageSchema.options.map((language) => captureState(browser, name, screenshot, language)),
+      );
+      console.log(name);
+    } catch (error) {
+      console.error(`${name} failed:`, error);
+      process.exitCode = 1;
+    }
+  }
+  await browser.close();
+  stopServer();
+}
+
+void captureScreenshots(process.argv.slice(2));
