@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { CloudStorage, CloudStorageErrorCode, CloudStorageScope } from 'react-native-cloud-storage';
 
 import { CloudBackupError, type CloudBackup, type CloudFailure } from '../cloudBackup';
@@ -12,13 +13,13 @@ const FAILURES_BY_CODE: Record<string, CloudFailure> = {
 };
 
 async function runInContainer<Result>(operation: () => Promise<Result>): Promise<Result> {
-  if (!(await CloudStorage.isCloudAvailable())) throw new CloudBackupError('notSignedIn');
   try {
-    return await operation();
+    if (await CloudStorage.isCloudAvailable()) return await operation();
   } catch (error) {
     const code = error instanceof Error && 'code' in error ? String(error.code) : '';
     throw new CloudBackupError(FAILURES_BY_CODE[code] ?? 'unknown', error);
   }
+  throw new CloudBackupError('notSignedIn');
 }
 
 /** iOS lists a file that is not downloaded as `.name.icloud`. */
@@ -35,10 +36,11 @@ export const deviceCloudBackup: CloudBackup = {
     }),
 
   saveFile: (fileName, localUri) =>
-    runInContainer(() => {
-      // The library takes a path, not a URI.
-      const localPath = decodeURIComponent(localUri.replace(/^file:\/\//, ''));
-      return CloudStorage.uploadFile(fileName, localPath, { mimeType: 'application/json' }, SCOPE);
+    runInContainer(async () => {
+      const text = await new File(localUri).text();
+      await CloudStorage.mkdir('/', SCOPE);
+      // writeFile is atomic. uploadFile deletes the previous backup before it copies the new one.
+      await CloudStorage.writeFile(fileName, text, SCOPE);
     }),
 
   readText: (fileName) =>
@@ -48,5 +50,11 @@ export const deviceCloudBackup: CloudBackup = {
       return undefined;
     }),
 
-  deleteFile: (fileName) => runInContainer(() => CloudStorage.unlink(fileName, SCOPE)),
+  deleteFile: (fileName) =>
+    runInContainer(async () => {
+      for (const listedName of [fileName, `.${fileName}.icloud`]) {
+        if (await CloudStorage.exists(listedName, SCOPE))
+          await CloudStorage.unlink(listedName, SCOPE);
+      }
+    }),
 };

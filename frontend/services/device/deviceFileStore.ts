@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileDirectory, FileStore } from '../fileStore';
+import { deleteTemporaryFile } from './temporaryFiles';
 
 const PARTIAL_SUFFIX = '.partial';
 
@@ -19,12 +20,18 @@ function createDeviceDirectory(directory: Directory): FileDirectory {
       // File.write is not atomic.
       const partialFile = new File(directory, fileName + PARTIAL_SUFFIX);
       const file = new File(directory, fileName);
-      partialFile.write(content);
-      await partialFile.move(file, { overwrite: true });
+      try {
+        partialFile.write(content);
+        await partialFile.move(file, { overwrite: true });
+      } catch (error) {
+        deleteTemporaryFile(partialFile.uri);
+        throw error;
+      }
       return file.uri;
     },
     async deleteFile(fileName) {
-      new File(directory, fileName).delete();
+      const file = new File(directory, fileName);
+      if (file.exists) file.delete();
     },
   };
 }

@@ -3,14 +3,12 @@ import { printToFileAsync } from 'expo-print';
 
 import type { PdfRenderer } from '../pdfRenderer';
 import { loadSheetFonts } from './sheetFonts';
+import { consumeTemporaryFile } from './temporaryFiles';
 
 export const devicePdfRenderer: PdfRenderer = {
   loadFonts: () => loadSheetFonts((uri) => new File(uri).base64()),
   async renderPdf({ html, width, height, margins }) {
     const { uri } = await printToFileAsync({ html, width, height, margins });
-    const file = new File(uri);
-    const bytes = await file.bytes();
-    file.delete();
-    return bytes;
+    return consumeTemporaryFile(uri);
   },
 };

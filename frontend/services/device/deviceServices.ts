@@ -5,9 +5,11 @@ import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { deviceDocumentPicker } from './deviceDocumentPicker';
 import { createDeviceFileStore } from './deviceFileStore';
 import { devicePdfRenderer } from './devicePdfRenderer';
+import { createPhotoPicker } from './devicePhotoPicker';
 import { deviceShareSheet } from './deviceShareSheet';
 import { paidAppEntitlement } from './paidAppEntitlement';
 import { portableServices } from './portableServices';
+import { deleteTemporaryFile } from './temporaryFiles';
 
 /** Expo inlines both variables. app.config.ts stops a release build in which one is missing. */
 export function createDeviceServices(): AppServices {
@@ -19,6 +21,7 @@ export function createDeviceServices(): AppServices {
     pdfRenderer: devicePdfRenderer,
     shareSheet: deviceShareSheet,
     documentPicker: deviceDocumentPicker,
+    photoPicker: createPhotoPicker(deleteTemporaryFile),
     cloudBackup: deviceCloudBackup,
     entitlement: paidAppEntitlement,
     DateTimePicker: DeviceDateTimePicker,

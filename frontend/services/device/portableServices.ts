@@ -6,7 +6,7 @@ import { getLocales } from 'expo-localization';
 import type { AppServices } from '../appServices';
 import { deviceHaptics } from './deviceHaptics';
 import { deviceNetworkStatus } from './deviceNetworkStatus';
-import { devicePhotoPicker } from './devicePhotoPicker';
+import { createPhotoPicker } from './devicePhotoPicker';
 
 /** The adapters whose libraries run on every Expo platform. */
 export const portableServices = {
@@ -15,7 +15,7 @@ export const portableServices = {
   createId: () => randomUUID(),
   getLanguageCode: () => getLocales()[0].languageCode,
   storage: AsyncStorage,
-  photoPicker: devicePhotoPicker,
+  photoPicker: createPhotoPicker(),
   networkStatus: deviceNetworkStatus,
   haptics: deviceHaptics,
 } satisfies Partial<AppServices>;
