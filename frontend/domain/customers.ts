@@ -42,7 +42,7 @@ export function listActiveAssignments(data: AssignmentSource): Assignment[] {
   );
 }
 
-export function saveCustomer(data: AppData, customer: Customer): AppData {
+function saveCustomer(data: AppData, customer: Customer): AppData {
   return { ...data, customers: upsertById(data.customers, customerSchema.parse(customer)) };
 }
 

@@ -34,14 +34,31 @@ export function createEntryTimesInput(times: EntryTimes): EntryTimesInput {
   return { date, start, end, breakText: breakAuto ? '' : String(breakMinutes) };
 }
 
-function isFromAnotherTimeZone({ date, start, startUtcOffsetMinutes }: EntryInterval): boolean {
-  if (startUtcOffsetMinutes === undefined) return false;
-  const startMinute = convertToEpochMinute({
-    date,
-    time: start,
-    utcOffsetMinutes: startUtcOffsetMinutes,
-  });
-  return convertToLocalTime(startMinute).utcOffsetMinutes !== startUtcOffsetMinutes;
+/** By this time of day the clocks have changed, on a day on which they do. */
+const CLOCK_CHANGE_END = '03:00';
+
+function isForeignOffset(date: string, time: string, utcOffsetMinutes?: number): boolean {
+  if (utcOffsetMinutes === undefined) return false;
+  const epochMinute = convertToEpochMinute({ date, time, utcOffsetMinutes });
+  return convertToLocalTime(epochMinute).utcOffsetMinutes !== utcOffsetMinutes;
+}
+
+function isFromAnotherTimeZone(interval: EntryInterval): boolean {
+  return (
+    isForeignOffset(interval.date, interval.start, interval.startUtcOffsetMinutes) ||
+    isForeignOffset(interval.date, interval.end, interval.endUtcOffsetMinutes)
+  );
+}
+
+/** The zone of `original` is unknown, so an edited time takes one of its two stored offsets. */
+function applyStoredOffsets(typed: EntryInterval, original: EntryInterval): EntryInterval {
+  const { startUtcOffsetMinutes: startOffset, endUtcOffsetMinutes: endOffset } = original;
+  const getOffset = (time: string) => (time < CLOCK_CHANGE_END ? startOffset : endOffset);
+  return {
+    ...typed,
+    startUtcOffsetMinutes: typed.start === original.start ? startOffset : getOffset(typed.start),
+    endUtcOffsetMinutes: typed.end === original.end ? endOffset : getOffset(typed.end),
+  };
 }
 
 type IntervalResult = { interval: EntryInterval } | { errors: EntryErrors };
@@ -52,8 +69,7 @@ function resolveInterval(typed: EntryInterval, original?: EntryInterval): Interv
   const isEndKept = sameDay?.end === typed.end;
   // The device's offset must not be mixed with an offset from the zone that the user has left.
   if (sameDay && ((isStartKept && isEndKept) || isFromAnotherTimeZone(sameDay))) {
-    const { startUtcOffsetMinutes, endUtcOffsetMinutes } = sameDay;
-    return { interval: { ...typed, startUtcOffsetMinutes, endUtcOffsetMinutes } };
+    return { interval: applyStoredOffsets(typed, sameDay) };
   }
 
   const startUtcOffsetMinutes =

@@ -13,7 +13,11 @@ export function roundMinutes(minutes: number, terms: BillingTerms): number {
   return round(minutes / roundingMinutes) * roundingMinutes;
 }
 
+/** Makes `hoursPerPersonDay` an integer, so that a tie is exact and rounds up. */
+const PERSON_DAY_SCALE = 1_000_000;
+
 /** Returns hundredths of a person-day, rounded half up. */
 export function convertToPersonDays(hundredths: number, hoursPerPersonDay: number): number {
-  return Math.round((hundredths * 100) / Math.round(hoursPerPersonDay * 100));
+  const scaledHours = Math.round(hoursPerPersonDay * PERSON_DAY_SCALE);
+  return Math.round((hundredths * PERSON_DAY_SCALE) / scaledHours);
 }

@@ -10,7 +10,7 @@ import { convertToHundredths } from './hours';
 import { listRunningParts } from './runInput';
 import { buildMonthTimesheets, type Timesheet, type TimesheetSource } from './timesheet';
 
-export interface CustomerHours {
+interface CustomerHours {
   customer: Customer;
   hundredths: number;
 }

@@ -26,8 +26,9 @@ export function signSheet(
   now: Date,
 ): AppData {
   const key: SheetKey = { customerId: shownTimesheet.customer.id, month: shownTimesheet.month };
+  const sheet = getMonthSheet(data.monthSheets, key);
   const signatures = {
-    ...getPrintableSignatures(shownTimesheet),
+    ...getPrintableSignatures({ ...shownTimesheet, sheet }),
     [signer]: signatureSchema.parse({
       path,
       signerName,
@@ -36,7 +37,7 @@ export function signSheet(
     }),
   };
   const signedData = saveMonthSheet(data, {
-    ...getMonthSheet(data.monthSheets, key),
+    ...sheet,
     freelancerSignature: signatures.freelancer,
     customerSignature: signatures.customer,
   });

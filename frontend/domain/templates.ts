@@ -6,11 +6,14 @@ import { updateCustomer } from './customers';
 /** The first match wins, so specific labels come before general ones such as "Name". */
 const BINDING_PATTERNS: [HeaderFieldBinding['source'], RegExp][] = [
   ['none', /unterschrift|signature|ansprechpartner|contact|leit(er|ung)|manager|genehmig|approv/],
-  ['taxId', /steuer|ust\b|ust-?id|\btax\b|\bvat\b/],
+  ['taxId', /steuer|\bust\b|\bust-?id|\btax\b|\bvat\b/],
   ['reference', /bestell|referenz|reference|auftrags-?(nummer|nr)|\border\b|\bpo\b/],
   // No stored value fits a number such as "Kundennummer" or "Projekt-Nr.".
   ['none', /nummer|nr\b|number|\bno\b|\bid\b/],
-  ['freelancerName', /auftragnehmer|berater|mitarbeiter|freelancer|consultant|contractor/],
+  [
+    'freelancerName',
+    /auftragnehmer|dienstleister|berater|mitarbeiter|freelancer|consultant|contractor/,
+  ],
   ['customer', /kunde|auftraggeber|customer|client/],
   ['month', /monat|zeitraum|month|period/],
   ['projects', /proje[kc]t/],

@@ -29,6 +29,7 @@ export function listPauseRanges(timer: RunningTimer): MinuteRange[] {
 
 /** Returns the time since `startedAt` without the pauses; zero if the clock was set back. */
 export function getElapsedSeconds(timer: RunningTimer, now: Date): number {
+  if (now.getTime() < Date.parse(timer.startedAt)) return 0;
   const pausedMs = listClosedPauses(timer).reduce(
     (sum, { start, end }) => sum + end.getTime() - start.getTime(),
     0,
