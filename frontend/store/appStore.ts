@@ -40,3 +40,12 @@ export function createAppStore(
       }),
   }));
 }
+
+/** An empty store that rejects every commit, for storage that this release must not overwrite. */
+export function createReadOnlyStore(): AppStore {
+  return createStore<AppState>(() => ({
+    data: EMPTY_APP_DATA,
+    revision: 0,
+    commit: () => Promise.reject(new Error('The store is read-only, so the commit was rejected')),
+  }));
+}

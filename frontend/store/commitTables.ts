@@ -1,7 +1,7 @@
 import { FORMAT_VERSION, type AppData } from '@/models/appData';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
-import type { StoredState } from './loadTables';
+import { storedDataSchema, type StoredState } from './loadTables';
 import { createTableKey, INDEX_KEY, TABLE_NAMES, type StorageIndex } from './storageIndex';
 
 /** A key that stays behind is an orphan, which the next launch removes. */
@@ -10,14 +10,17 @@ async function removeKeys(storage: KeyValueStorage, keys: string[]): Promise<voi
 }
 
 async function writeIndex(storage: KeyValueStorage, index: StorageIndex, previous?: StorageIndex) {
+  // During recovery an index exists although no state was loaded. A failed restore must keep it.
+  const previousText = previous ? JSON.stringify(previous) : await storage.getItem(INDEX_KEY);
   try {
     await storage.setItem(INDEX_KEY, JSON.stringify(index));
   } catch (error) {
     // AsyncStorage keeps a rejected value in memory and would persist it with its next write.
     // Replacing that value works even if the replacement is rejected too.
-    const rollback = previous
-      ? storage.setItem(INDEX_KEY, JSON.stringify(previous))
-      : storage.multiRemove([INDEX_KEY]);
+    const rollback =
+      previousText === null
+        ? storage.multiRemove([INDEX_KEY])
+        : storage.setItem(INDEX_KEY, previousText);
     await rollback.catch(() => undefined);
     throw error;
   }
@@ -36,6 +39,9 @@ export async function commitTables(
   const changedTables = TABLE_NAMES.filter(
     (name) => !previous || previous.data[name] !== data[name],
   );
+  // A table that the next launch rejects would make all data unreadable.
+  for (const name of changedTables) storedDataSchema.shape[name].parse(data[name]);
+
   const newKeys = Object.fromEntries(
     changedTables.map((name) => [name, createTableKey(name, commitId)]),
   );

@@ -1,7 +1,7 @@
 import { getMonthIndex } from '@/domain/entryIndex';
 import type { AppServices } from '@/services/appServices';
 
-import { createAppStore, type AppStore } from './appStore';
+import { createAppStore, createReadOnlyStore, type AppStore } from './appStore';
 import { listSnapshots } from './backup/snapshots';
 import { loadTables, removeOrphanedTables } from './loadTables';
 
@@ -29,8 +29,9 @@ export async function launchStore(services: LaunchServices): Promise<Launch> {
     return { status: 'ready', store: createAppStore(services, result.state) };
   }
 
-  const store = createAppStore(services);
-  if (result.status === 'newerVersion') return { status: 'newerVersion', store };
+  if (result.status === 'newerVersion') {
+    return { status: 'newerVersion', store: createReadOnlyStore() };
+  }
   const isReady = result.status === 'empty' && (await isNewInstallation(services));
-  return { status: isReady ? 'ready' : 'needsRecovery', store };
+  return { status: isReady ? 'ready' : 'needsRecovery', store: createAppStore(services) };
 }

@@ -23,7 +23,7 @@ export type LoadResult =
 const newerIndexSchema = z.object({ version: z.number().gt(FORMAT_VERSION) });
 
 /** Entries were validated when they were saved. Repeating that would cost 15 times their parse. */
-const storedDataSchema = appDataSchema.extend({
+export const storedDataSchema = appDataSchema.extend({
   timeEntries: z.custom<TimeEntry[]>(Array.isArray),
 });
 

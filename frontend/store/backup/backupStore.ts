@@ -47,9 +47,12 @@ async function writeBackup(store: AppStore, services: BackupServices): Promise<v
 
   await commit((current) => updateSettings(current, { lastBackupAt: now.toISOString() }));
   // That commit counts as backed up. Any other commit since makes the store's revision higher.
-  await saveInstallation(services, { ...installation, backedUpRevision: revision + 1 });
-  // The backup is complete even if an old file stays. The next backup tries again.
-  await pruneCloudFiles(cloudBackup, installation.id, fileName).catch(() => undefined);
+  const backedUpRevision = revision + 1;
+  // The backup is complete even if these steps fail. The next backup repeats them.
+  await Promise.allSettled([
+    saveInstallation(services, { ...installation, backedUpRevision }),
+    pruneCloudFiles(cloudBackup, installation.id, fileName),
+  ]);
 }
 
 export function createBackupStore(store: AppStore, services: BackupServices): BackupStore {

@@ -41,17 +41,36 @@ export async function pruneCloudFiles(
   }
 }
 
-/** Waits until the system has downloaded the file. Returns undefined if `signal` aborts. */
+/**
+ * Waits until the system has downloaded the file. Returns undefined if `signal` aborts.
+ * The timeout and `signal` also end the wait for a `readText` call that never settles.
+ */
 export async function downloadCloudFile(
   cloudBackup: CloudBackup,
   fileName: string,
   signal: AbortSignal,
 ): Promise<string | undefined> {
-  for (let waitedMs = 0; waitedMs < DOWNLOAD_TIMEOUT_MS; waitedMs += POLL_INTERVAL_MS) {
-    const text = await cloudBackup.readText(fileName);
-    if (signal.aborted) return undefined;
-    if (text !== undefined) return text;
-    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+  if (signal.aborted) return undefined;
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+  let isWaiting = true;
+
+  async function pollFile(): Promise<string | undefined> {
+    while (isWaiting) {
+      const text = await cloudBackup.readText(fileName);
+      if (text !== undefined) return text;
+      await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    }
+    return undefined;
   }
-  throw new CloudBackupError('timeout');
+
+  const interruption = new Promise<undefined>((resolve, reject) => {
+    timeoutId = setTimeout(() => reject(new CloudBackupError('timeout')), DOWNLOAD_TIMEOUT_MS);
+    signal.addEventListener('abort', () => resolve(undefined), { once: true });
+  });
+  try {
+    return await Promise.race([interruption, pollFile()]);
+  } finally {
+    isWaiting = false;
+    clearTimeout(timeoutId);
+  }
 }
