@@ -17,7 +17,10 @@ const nodeProject = {
       'babel-jest',
       {
         configFile: false,
-        presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'],
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
       },
     ],
   },
@@ -36,7 +39,8 @@ const untranspiledPackages = [
 ];
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, the first test of a run also compiles the modules that load lazily.
+  testTimeout: 180_000,
   projects: [
     {
       ...nodeProject,
@@ -47,6 +51,11 @@ module.exports = {
       ...nodeProject,
       displayName: 'browser',
       testMatch: ['<rootDir>/test/browser/**/*.test.ts'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'ios',
+      testMatch: ['<rootDir>/test/ios/**/*.test.ts'],
     },
     {
       displayName: 'app',

@@ -7,7 +7,7 @@ import type { Language, TemplateLayout } from '@contracts/templateExtraction';
 /** Long enough to see the app's progress state and to press Cancel. */
 const RESPONSE_DELAY_MS = 1500;
 
-const LAYOUTS: Record<Language, TemplateLayout> = {
+export const STAND_IN_LAYOUTS: Record<Language, TemplateLayout> = {
   de: {
     columns: [
       { key: 'date', label: 'Tag' },
@@ -45,7 +45,7 @@ export async function startStandInModelServer(): Promise<string> {
     express.text({ type: 'application/json', limit: '5mb' }),
     async (request, response) => {
       const language = String(request.body).includes('language is German') ? 'de' : 'en';
-      const content = JSON.stringify({ isTimesheet: true, ...LAYOUTS[language] });
+      const content = JSON.stringify({ isTimesheet: true, ...STAND_IN_LAYOUTS[language] });
       await waitFor(RESPONSE_DELAY_MS);
       response.json({
         choices: [{ finish_reason: 'stop', message: { role: 'assistant', content } }],

@@ -61,13 +61,13 @@ export const darkPalette: Palette = {
 };
 
 export const NAMED_CUSTOMER_COLORS = [
-  { name: 'teal', value: '#0E8F7E' },
-  { name: 'blue', value: '#0072B1' },
-  { name: 'violet', value: '#7A52CC' },
-  { name: 'pink', value: '#C2407F' },
-  { name: 'red', value: '#C62F2F' },
-  { name: 'orange', value: '#D9661F' },
-  { name: 'green', value: '#5E8C1F' },
+  { name: 'teal', hex: '#0E8F7E' },
+  { name: 'blue', hex: '#0072B1' },
+  { name: 'violet', hex: '#7A52CC' },
+  { name: 'pink', hex: '#C2407F' },
+  { name: 'red', hex: '#C62F2F' },
+  { name: 'orange', hex: '#D9661F' },
+  { name: 'green', hex: '#5E8C1F' },
 ] as const;
 
-export const CUSTOMER_COLORS = NAMED_CUSTOMER_COLORS.map((color) => color.value);
+export const CUSTOMER_COLORS = NAMED_CUSTOMER_COLORS.map((color) => color.hex);

@@ -5,9 +5,10 @@ import { languageSchema, type Language } from '@contracts/templateExtraction';
 
 import { getLocalizer } from '@/locales/localizer';
 
+import { STAND_IN_LAYOUTS } from '../../backend/standInModelServer';
 import { launchChromium } from '../chromium';
-import { ensureDevServer, PREVIEW_URL } from '../devServer';
 import { createPreviewDriver } from '../previewDriver';
+import { serveProductionPreview } from '../productionPreview';
 import { CUSTOMER_SCREENSHOTS } from './customerScreenshots';
 import { DATA_SCREENSHOTS } from './dataScreenshots';
 import type { Screenshot } from './screenshot';
@@ -18,7 +19,6 @@ const OUTPUT_DIRECTORY = 'output/screenshots';
 const NOW = '2026-03-12T14:45';
 const ANIMATION_MS = 700;
 const RELAYOUT_MS = 350;
-const BUNDLE_TIMEOUT_MS = 180_000;
 
 /** A current iPhone, and the smallest one. */
 const PHONES = [
@@ -34,7 +34,7 @@ const SCREENSHOTS = {
 };
 
 async function captureState(
-  browser: Browser,
+  { browser, previewUrl }: { browser: Browser; previewUrl: string },
   name: string,
   screenshot: Screenshot,
   language: Language,
@@ -48,11 +48,10 @@ async function captureState(
     });
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    await page.goto(`${PREVIEW_URL}/?now=${NOW}&${screenshot.query ?? ''}`, {
-      timeout: BUNDLE_TIMEOUT_MS,
-    });
-    // Expo's error overlay would cover the app's own crash screen.
-    await page.addStyleTag({ content: 'body > :not(#root) { display: none !important }' });
+    await page.route('**/extract-template', (route) =>
+      route.fulfill({ json: STAND_IN_LAYOUTS[language] }),
+    );
+    await page.goto(`${previewUrl}/?now=${NOW}&${screenshot.query ?? ''}`);
     await page.getByRole('heading').first().waitFor();
     await screenshot.steps?.({ ...createPreviewDriver(page), ...getLocalizer(language) });
     await page.waitForTimeout(ANIMATION_MS);
@@ -69,13 +68,15 @@ async function captureState(
 }
 
 async function captureScreenshots(prefixes: string[]): Promise<void> {
-  const stopServer = await ensureDevServer();
+  const preview = await serveProductionPreview();
   const browser = await launchChromium();
   for (const [name, screenshot] of Object.entries(SCREENSHOTS)) {
     if (prefixes.length > 0 && !prefixes.some((prefix) => name.startsWith(prefix))) continue;
     try {
       await Promise.all(
-        languageSchema.options.map((language) => captureState(browser, name, screenshot, language)),
+        languageSchema.options.map((language) =>
+          captureState({ browser, previewUrl: preview.url }, name, screenshot, language),
+        ),
       );
       console.log(name);
     } catch (error) {
@@ -84,7 +85,7 @@ async function captureScreenshots(prefixes: string[]): Promise<void> {
     }
   }
   await browser.close();
-  stopServer();
+  preview.close();
 }
 
 void captureScreenshots(process.argv.slice(2));

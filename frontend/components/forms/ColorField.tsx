@@ -18,17 +18,17 @@ export function ColorField({
   return (
     <View role="radiogroup" aria-label={t('common.color')} style={styles.group}>
       {NAMED_CUSTOMER_COLORS.map((color) => {
-        const isSelected = color.value === value.toUpperCase();
+        const isSelected = color.hex === value.toUpperCase();
         return (
           <Touchable
             key={color.name}
             role="radio"
             aria-checked={isSelected}
             aria-label={t(`common.colors.${color.name}`)}
-            onPress={() => onChange(color.value)}
-            style={[styles.ring, isSelected && { borderColor: color.value }]}
+            onPress={() => onChange(color.hex)}
+            style={[styles.ring, isSelected && { borderColor: color.hex }]}
           >
-            <View style={[styles.swatch, { backgroundColor: color.value }]}>
+            <View style={[styles.swatch, { backgroundColor: color.hex }]}>
               {isSelected && <Icon name="check" size={20} color="onHeader" />}
             </View>
           </Touchable>

@@ -24,7 +24,7 @@ export function ProfileRow() {
     <ListCard>
       <ListRow
         title={freelancerName || t('settings.profile.missingName')}
-        subtitle={taxId ? t('sheet.taxId', { taxId }) : t('settings.profile.hint')}
+        subtitle={taxId ? `${t('sheet.taxId')} ${taxId}` : t('settings.profile.hint')}
         leading={
           <View style={styles.avatar}>
             {freelancerName ? (
