@@ -1,5 +1,5 @@
 const HORIZONTAL_RULE_PATTERN = /^[-=*_]{3,}$/;
-const MARKDOWN_PREFIX_PATTERN = /^(#+|>)\s*/;
+const MARKDOWN_HEADING_PATTERN = /^#+ (.*)/;
 /** A list item or a copyright line. */
 const ITEM_START_PATTERN = /^([-*] |\d+[.)] |\([a-z]\) |Copyright (\([cC]\)|©|\d))/;
 const UPPERCASE_HEADING_PATTERN = /^[A-Z][A-Z &]{0,30}$/;
@@ -18,7 +18,7 @@ function reflowParagraph(paragraph: string): string {
 export function reflowText(text: string): string {
   return text
     .split('\n')
-    .map((line) => line.trim().replace(MARKDOWN_PREFIX_PATTERN, '').replace(/\s+/g, ' '))
+    .map((line) => line.trim().replace(/\s+/g, ' ').replace(MARKDOWN_HEADING_PATTERN, '$1\n'))
     .map((line) => (HORIZONTAL_RULE_PATTERN.test(line) ? '' : line))
     .join('\n')
     .trim()
