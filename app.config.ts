@@ -35,8 +35,6 @@ function assertReleaseEnvironment(): void {
   }
 }
 
-assertReleaseEnvironment();
-
 const config: ExpoConfig = {
   name: 'Monatsblatt',
   // The Files app shows the slug as the name of the iCloud directory.
@@ -100,4 +98,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** A function, because `expo export` loads this module once, before it sets NODE_ENV. */
+export default function getConfig(): ExpoConfig {
+  assertReleaseEnvironment();
+  return config;
+}
