@@ -15,9 +15,15 @@ function addFocusedInputAlias(): void {
   });
 }
 
+/** iOS draws no focus ring around a text field. */
+function hideInputOutlines(): void {
+  document.head.insertAdjacentHTML('beforeend', '<style>input:focus { outline: none }</style>');
+}
+
 /** In a wide window the app keeps a phone's size, with the panel beside it. */
 export function createPreviewRoot() {
   addFocusedInputAlias();
+  hideInputOutlines();
   const query = new URLSearchParams(location.search);
   const failures = new Set(query.get('failures')?.split(','));
   const servicesPromise = createBrowserServices(query, failures);

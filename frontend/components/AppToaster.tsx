@@ -1,3 +1,4 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
 import { typography, radius } from '@/theme/tokens';
@@ -5,11 +6,15 @@ import { useIsDark, usePalette } from '@/theme/useTheme';
 
 import { Icon } from './Icon';
 
+/** Keeps a toast below the header's back button and menu. */
+const HEADER_CLEARANCE = 60;
+
 export function AppToaster() {
   const palette = usePalette();
   return (
     <Toaster
       position="top-center"
+      offset={useSafeAreaInsets().top + HEADER_CLEARANCE}
       duration={2500}
       visibleToasts={1}
       theme={useIsDark() ? 'dark' : 'light'}

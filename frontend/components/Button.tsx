@@ -25,8 +25,9 @@ const APPEARANCES = {
 } satisfies Record<string, Appearance>;
 const DISABLED_APPEARANCE: Appearance = { text: 'onSurfaceVariant', fill: 'surfaceVariant' };
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
+  accessibilityLabel?: string;
   onPress: () => unknown;
   variant?: keyof typeof APPEARANCES;
   icon?: IconName;
@@ -46,7 +47,7 @@ export function Button(props: ButtonProps) {
     <Touchable
       onPress={onPress}
       disabled={isDisabled}
-      aria-label={label}
+      aria-label={props.accessibilityLabel ?? label}
       aria-busy={isBusy}
       style={[
         styles.button,

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { radius, spacing } from '@/theme/tokens';
 import { createStyleHook } from '@/theme/useTheme';
@@ -7,21 +7,25 @@ import type { Figure } from './FigureRow';
 import { Row } from './Row';
 import { Text } from './Text';
 
+const MIN_LARGE_FIGURE_WIDTH = 375;
+
 /** The tinted card with a screen's two main figures. */
 export function SummaryCard({ figures }: { figures: [Figure, Figure] }) {
   const styles = useStyles();
+  const variant = useWindowDimensions().width < MIN_LARGE_FIGURE_WIDTH ? 'figure' : 'largeFigure';
   return (
     <Row isSpread style={styles.card}>
       {figures.map(({ label, value }, index) => (
-        <View key={label} accessible aria-label={`${label} ${value}`}>
+        <View
+          key={label}
+          accessible
+          aria-label={`${label} ${value}`}
+          style={index > 0 && styles.trailingFigure}
+        >
           <Text variant="caption" color="onPrimaryContainer" align={index === 0 ? 'left' : 'right'}>
             {label}
           </Text>
-          <Text
-            variant="largeFigure"
-            color="onPrimaryContainer"
-            align={index === 0 ? 'left' : 'right'}
-          >
+          <Text variant={variant} color="onPrimaryContainer" align={index === 0 ? 'left' : 'right'}>
             {value}
           </Text>
         </View>
@@ -31,6 +35,7 @@ export function SummaryCard({ figures }: { figures: [Figure, Figure] }) {
 }
 
 const useStyles = createStyleHook((palette) => ({
+  trailingFigure: { marginLeft: 'auto' },
   card: {
     padding: spacing.lg,
     paddingBottom: spacing.md,

@@ -14,7 +14,7 @@ import { useLocalizer } from './useLocalizer';
 import { useSession } from './useSession';
 import { useShareFile } from './useShareFile';
 
-type ExportFormat = 'pdf' | 'xlsx';
+export type ExportFormat = 'pdf' | 'xlsx';
 
 export function useTimesheetExport(key: SheetKey) {
   const { store, services } = useSession();

@@ -1,8 +1,8 @@
-import { Button, ButtonRow } from '@/components/Button';
 import { StackHeader } from '@/components/layouts/Header';
 import { HeaderMenu } from '@/components/layouts/HeaderMenu';
 import { ScrollScreen } from '@/components/layouts/Screen';
 import { NameDialog } from '@/components/modals/NameDialog';
+import { ExportButtons } from '@/components/timesheets/ExportButtons';
 import { MonthCheckCard } from '@/components/timesheets/MonthCheckCard';
 import { SheetDays } from '@/components/timesheets/SheetDays';
 import { SignatureArea } from '@/components/timesheets/SignatureArea';
@@ -62,21 +62,10 @@ export function TimesheetPreviewScreen({ route, navigation }: ScreenProps<'Times
         />
       }
       footer={
-        <ButtonRow>
-          <Button
-            variant="outlined"
-            icon="microsoft-excel"
-            label={t('timesheets.exportExcel')}
-            isBusy={busyFormat === 'xlsx'}
-            onPress={() => runWithName(() => exportFile('xlsx'))}
-          />
-          <Button
-            icon="file-pdf-box"
-            label={t('timesheets.exportPdf')}
-            isBusy={busyFormat === 'pdf'}
-            onPress={() => runWithName(() => exportFile('pdf'))}
-          />
-        </ButtonRow>
+        <ExportButtons
+          busyFormat={busyFormat}
+          onExport={(format) => runWithName(() => exportFile(format))}
+        />
       }
     >
       <MonthCheckCard timesheet={timesheet} />

@@ -68,7 +68,7 @@ describe('Customers', () => {
     await openTab('Customers');
 
     expect(getControl('Nordlicht Energie GmbH')).toHaveAccessibleName(
-      'Nordlicht Energie GmbH, 1 project, 8.00',
+      'Nordlicht Energie GmbH, 8.00 h, Kundenportal',
     );
   });
 

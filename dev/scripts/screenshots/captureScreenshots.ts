@@ -1,7 +1,7 @@
 /** Captures every screen and state. Arguments narrow the run to the names that start with them. */
 import type { Browser } from 'playwright-core';
 
-import { languageSchema, type Language } from '@contracts/templateExtraction';
+import { languageSchema } from '@contracts/templateExtraction';
 
 import { getLocalizer } from '@/locales/localizer';
 
@@ -33,13 +33,17 @@ const SCREENSHOTS = {
   ...DATA_SCREENSHOTS,
 };
 
+const VARIANTS = languageSchema.options.flatMap((language) =>
+  PHONES.map((phone) => ({ language, ...phone })),
+);
+
 async function captureState(
-  { browser, previewUrl }: { browser: Browser; previewUrl: string },
+  browser: Browser,
+  previewUrl: string,
   name: string,
   screenshot: Screenshot,
-  language: Language,
 ) {
-  for (const { width, height, insets } of PHONES) {
+  async function captureVariant({ language, width, height, insets }: (typeof VARIANTS)[number]) {
     const page = await browser.newPage({
       locale: language,
       timezoneId: 'Europe/Berlin',
@@ -65,6 +69,7 @@ async function captureState(
     }
     await page.close();
   }
+  await Promise.all(VARIANTS.map(captureVariant));
 }
 
 async function captureScreenshots(prefixes: string[]): Promise<void> {
@@ -73,11 +78,7 @@ async function captureScreenshots(prefixes: string[]): Promise<void> {
   for (const [name, screenshot] of Object.entries(SCREENSHOTS)) {
     if (prefixes.length > 0 && !prefixes.some((prefix) => name.startsWith(prefix))) continue;
     try {
-      await Promise.all(
-        languageSchema.options.map((language) =>
-          captureState({ browser, previewUrl: preview.url }, name, screenshot, language),
-        ),
-      );
+      await captureState(browser, preview.url, name, screenshot);
       console.log(name);
     } catch (error) {
       console.error(`${name} failed:`, error);

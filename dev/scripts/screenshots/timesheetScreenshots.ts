@@ -90,7 +90,7 @@ export const TIMESHEET_SCREENSHOTS: Record<string, Screenshot> = {
       (app) => app.fillField(app.t('settings.profile.name'), ''),
       tapButtons((t) => [t('common.save')]),
       openPreview,
-      tapButtons((t) => [t('timesheets.exportPdf')]),
+      tapButtons((t) => [t('timesheets.export.pdf')]),
     ),
   },
   'signature-freelancer': {

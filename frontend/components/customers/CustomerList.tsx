@@ -7,28 +7,27 @@ import { useMonthTimesheets } from '@/hooks/useTimesheets';
 import type { Customer } from '@/models/customer';
 
 import { Section } from '../layouts/Section';
-import { ListCard } from '../lists/ListCard';
-import { ListRow } from '../lists/ListRow';
+import { CustomerCard } from './CustomerCard';
 
 export function CustomerList({ onOpen }: { onOpen: (customerId: string) => void }) {
-  const { t, formatHours, formatMonth } = useLocalizer();
+  const { t, formatMonth } = useLocalizer();
   const customers = sortByName(useTable('customers'));
   const projects = useTable('projects');
   const month = useCurrentMonth();
   const timesheets = useMonthTimesheets(month);
 
-  function renderRow({ id, name, color, archived }: Customer) {
-    const hundredths = timesheets.find(({ customer }) => customer.id === id)?.totals.total;
-    const count = listCustomerProjects(projects, id).filter((project) => !project.archived).length;
-    const isHoursShown = !archived || hundredths !== undefined;
+  function renderCard(customer: Customer) {
+    const { id } = customer;
     return (
-      <ListRow
+      <CustomerCard
         key={id}
-        title={name}
-        subtitle={t('customers.projectCount', { count })}
-        dotColor={color}
-        value={isHoursShown ? formatHours(hundredths ?? 0) : undefined}
-        hasChevron
+        customer={customer}
+        projectNames={listCustomerProjects(projects, id)
+          .filter(({ archived }) => !archived)
+          .map(({ name }) => name)}
+        monthHundredths={
+          timesheets.find((timesheet) => timesheet.customer.id === id)?.totals.total ?? 0
+        }
         onPress={() => onOpen(id)}
       />
     );
@@ -45,7 +44,7 @@ export function CustomerList({ onOpen }: { onOpen: (customerId: string) => void 
     .filter(({ members }) => members.length > 0)
     .map(({ title, members }) => (
       <Section key={title} title={title}>
-        <ListCard>{members.map(renderRow)}</ListCard>
+        {members.map(renderCard)}
       </Section>
     ));
 }

@@ -29,7 +29,7 @@ export function BreakField({ isAutomatic, ...fieldProps }: BreakFieldProps) {
             : t('entries.noBreak')
         }
       />
-      <Row style={styles.shortcuts}>
+      <Row gap={6} style={styles.shortcuts}>
         {SHORTCUT_MINUTES.map((minutes) => (
           <Chip
             key={minutes}
@@ -50,5 +50,5 @@ export function BreakField({ isAutomatic, ...fieldProps }: BreakFieldProps) {
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   shortcuts: { flexWrap: 'wrap', rowGap: spacing.sm },
-  shortcut: { flexGrow: 1, minWidth: 44, paddingHorizontal: spacing.sm },
+  shortcut: { flexGrow: 1, minWidth: 44, paddingHorizontal: spacing.xs },
 });

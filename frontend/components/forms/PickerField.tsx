@@ -43,8 +43,8 @@ export function PickerField({
         <OutlinedField
           label={label}
           hasError={error !== undefined}
-          render={() => (
-            <Row style={styles.content}>
+          render={({ onLayout }) => (
+            <Row onLayout={onLayout} style={styles.content}>
               {dotColor && <ColorDot color={dotColor} />}
               <Fill>
                 <Text numberOfLines={2}>{text}</Text>

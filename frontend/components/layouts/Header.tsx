@@ -57,7 +57,10 @@ export function StackHeader({ title, subtitle, trailing }: HeaderProps) {
   const { t } = useLocalizer();
   const paddingTop = useSafeAreaInsets().top + spacing.xs;
   return (
-    <Row gap={spacing.xs} style={[styles.header, styles.stackHeader, { paddingTop }]}>
+    <Row
+      gap={spacing.xs}
+      style={[styles.header, styles.stackHeader, !trailing && styles.paddedEnd, { paddingTop }]}
+    >
       <IconButton
         icon="chevron-left"
         color="onHeader"
@@ -92,7 +95,8 @@ export function StackHeader({ title, subtitle, trailing }: HeaderProps) {
 
 const useStyles = createStyleHook((palette) => ({
   header: { backgroundColor: palette.header, paddingBottom: spacing.xs },
-  tabTitleRow: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg, alignItems: 'flex-end' },
+  tabTitleRow: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg },
   lastLine: { marginBottom: 10 },
+  paddedEnd: { paddingRight: spacing.lg },
   stackHeader: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
 }));

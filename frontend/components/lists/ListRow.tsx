@@ -21,6 +21,8 @@ export interface ListRowProps {
   trailing?: ReactNode;
   /** Colours the icon and the title. */
   tint?: 'primary' | 'error';
+  /** Shortens the title and the subtitle, which otherwise wrap. */
+  maxLineCount?: number;
   hasChevron?: boolean;
   isBusy?: boolean;
   /** Makes the row a radio button. */
@@ -37,10 +39,14 @@ export function ListRow(props: ListRowProps) {
       {icon && <Icon name={icon} color={tint} />}
       {dotColor && <ColorDot color={dotColor} />}
       <Fill>
-        <Text variant="strong" color={tint}>
+        <Text variant="strong" color={tint} numberOfLines={props.maxLineCount}>
           {title}
         </Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={props.maxLineCount}>
+            {subtitle}
+          </Text>
+        ) : null}
       </Fill>
       {value && <Text variant="strong">{value}</Text>}
       {props.trailing}

@@ -55,6 +55,7 @@ export function SheetDays({ timesheet }: { timesheet: Timesheet }) {
               title={`${entry.start}–${entry.end}`}
               subtitle={entry.description || getById(projects, entry.projectId).name}
               dotColor={getById(projects, entry.projectId).color}
+              maxLineCount={2}
               hasChevron
               onPress={() => openEntryEdit({ kind: 'edit', entryId: entry.id })}
             />

@@ -112,6 +112,11 @@ export function SheetTable({
               onPress={onPressRow}
             />
           ))}
+          {rows.length < timesheet.rows.length && (
+            <Text variant="secondary" aria-hidden style={styles.omission}>
+              …
+            </Text>
+          )}
           <View accessible style={[styles.cells, styles.totals]}>
             {columns.map((column) => (
               <Cell key={column.key} column={column} variant="secondaryStrong">
@@ -138,6 +143,7 @@ const useStyles = createStyleHook((palette) => ({
     borderColor: palette.outlineVariant,
   },
   dayOff: { backgroundColor: palette.surfaceVariant },
+  omission: { paddingHorizontal: ROW_PADDING, paddingBottom: spacing.xs },
   totals: {
     paddingHorizontal: ROW_PADDING,
     paddingVertical: spacing.md,

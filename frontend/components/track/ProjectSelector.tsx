@@ -28,6 +28,7 @@ export function ProjectSelector({ assignment, onSelect }: ProjectSelectorProps) 
       <ListRow
         title={project.name}
         subtitle={customer.name}
+        maxLineCount={1}
         dotColor={project.color}
         accessibilityLabel={`${title}, ${formatAssignment(assignment)}`}
         trailing={<Icon name="unfold-more-horizontal" color="onSurfaceVariant" />}

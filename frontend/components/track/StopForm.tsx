@@ -13,6 +13,7 @@ import { BreakField } from '../forms/BreakField';
 import { DescriptionField } from '../forms/DescriptionField';
 import { ModeField } from '../forms/ModeField';
 import { WorkedTimeLine } from '../forms/WorkedTimeLine';
+import { BottomSheet } from '../modals/BottomSheet';
 import { Notice } from '../Notice';
 import { Fill, Row } from '../Row';
 import { Text } from '../Text';
@@ -45,7 +46,15 @@ export function StopForm({ request, draftRef, onClose }: StopFormProps) {
   }, [draftRef, startedAt, description]);
 
   return (
-    <>
+    <BottomSheet
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <Button variant="destructive" label={t('common.discard')} onPress={run.discard} />
+          <Button label={t('common.save')} onPress={form.submit} isBusy={form.isSubmitting} />
+        </ButtonRow>
+      }
+    >
       <View>
         <Text variant="heading" role="heading">
           {t('track.stopSheet.title')}
@@ -85,10 +94,6 @@ export function StopForm({ request, draftRef, onClose }: StopFormProps) {
       />
       <ModeField {...form.bindField('mode')} />
       <WorkedTimeLine parts={parts} />
-      <ButtonRow>
-        <Button variant="destructive" label={t('common.discard')} onPress={run.discard} />
-        <Button label={t('common.save')} onPress={form.submit} isBusy={form.isSubmitting} />
-      </ButtonRow>
-    </>
+    </BottomSheet>
   );
 }

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
+import { Portal } from 'react-native-paper';
 
 import type { StopRequest } from '@/hooks/useTimer';
 
-import { BottomSheet } from '../modals/BottomSheet';
 import { StopForm, type DescriptionDraft } from './StopForm';
 
 /** Stays mounted while closed, so that a typed description survives swiping the sheet away. */
@@ -10,8 +10,8 @@ export function StopSheet({ request, onClose }: { request?: StopRequest; onClose
   const draftRef = useRef<DescriptionDraft>(undefined);
   if (!request) return null;
   return (
-    <BottomSheet onClose={onClose}>
+    <Portal>
       <StopForm request={request} draftRef={draftRef} onClose={onClose} />
-    </BottomSheet>
+    </Portal>
   );
 }

@@ -1,5 +1,5 @@
 /** Adds what `xlsx` leaves out of an archive that it wrote: cell styles and the page setup. */
-import { CFB } from 'xlsx';
+import { CFB } from 'xlsx/dist/xlsx.mini.min';
 
 import { DEFAULT_CELL_FORMAT, renderCellFormat, renderStylesXml } from './cellStyles';
 import type { Grid, GridCell } from './grid';

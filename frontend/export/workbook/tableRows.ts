@@ -1,4 +1,4 @@
-import { utils } from 'xlsx';
+import { utils } from 'xlsx/dist/xlsx.mini.min';
 
 import type { ColumnKey } from '@contracts/templateExtraction';
 

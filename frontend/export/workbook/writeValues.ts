@@ -1,5 +1,5 @@
 /** Writes what `xlsx` supports: values, formulas, merges, widths, heights and margins. */
-import { utils, write, type CellObject, type Range, type WorkSheet } from 'xlsx';
+import { utils, write, type CellObject, type Range, type WorkSheet } from 'xlsx/dist/xlsx.mini.min';
 
 import type { Grid, GridCell } from './grid';
 

@@ -9,8 +9,6 @@ export const customers = {
   firstProject: 'Erstes Projekt',
   defaultProjectName: 'Allgemein',
   hoursIn: 'Stunden im {{month}}',
-  projectCount_one: '1 Projekt',
-  projectCount_other: '{{count}} Projekte',
   projects: 'Projekte',
   addProject: 'Projekt hinzufügen',
   newProjectTitle: 'Neues Projekt',

@@ -5,7 +5,7 @@ export const monthCheck = {
     timerRunning: 'Ein Timer läuft noch',
     overlap: 'Einträge überschneiden sich',
     surplusBreak: 'Mehr als eine automatische Pause',
-    zeroWorked: 'Durch die automatische Pause 0 Stunden',
+    zeroWorked: 'Automatische Pause ergibt 0 Stunden',
     longDay: 'Mehr als 12 Stunden',
   },
   timerHint: 'Seine Zeit fehlt im Nachweis.',

@@ -12,8 +12,8 @@ export const timesheets = {
     recorded: 'Als Nächstes: unten als PDF oder Excel exportieren.',
     submitted: 'Dieser Monat ist abgeschlossen.',
   },
-  exportPdf: 'PDF exportieren',
-  exportExcel: 'Excel exportieren',
+  export: { pdf: 'PDF exportieren', xlsx: 'Excel exportieren' },
+  formats: { pdf: 'PDF', xlsx: 'Excel' },
   mark: {
     signed: 'Als unterschrieben markieren',
     submitted: 'Als eingereicht markieren',

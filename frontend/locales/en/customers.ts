@@ -11,8 +11,6 @@ export const customers: typeof german = {
   firstProject: 'First project',
   defaultProjectName: 'General',
   hoursIn: 'Hours in {{month}}',
-  projectCount_one: '1 project',
-  projectCount_other: '{{count}} projects',
   projects: 'Projects',
   addProject: 'Add project',
   newProjectTitle: 'New project',

@@ -14,8 +14,8 @@ export const timesheets: typeof german = {
     recorded: 'Next: export it below as PDF or Excel.',
     submitted: 'This month is closed.',
   },
-  exportPdf: 'Export PDF',
-  exportExcel: 'Export Excel',
+  export: { pdf: 'Export PDF', xlsx: 'Export Excel' },
+  formats: { pdf: 'PDF', xlsx: 'Excel' },
   mark: {
     signed: 'Mark signed',
     submitted: 'Mark submitted',
