@@ -3,6 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DataScope } from '@/components/DataScope';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ConfirmProvider } from '@/components/modals/ConfirmProvider';
 import { ThemeProvider } from '@/components/ThemeProvider';
@@ -46,11 +47,13 @@ export function App({ services }: { services: AppServices }) {
                 </ThemeProvider>
               )}
             >
-              <ThemeProvider>
-                <ConfirmProvider>
-                  <RootScreen />
-                </ConfirmProvider>
-              </ThemeProvider>
+              <DataScope>
+                <ThemeProvider>
+                  <ConfirmProvider>
+                    <RootScreen />
+                  </ConfirmProvider>
+                </ThemeProvider>
+              </DataScope>
             </ErrorBoundary>
           </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 
 import type { Palette } from '@/theme/palette';
 import { usePalette } from '@/theme/useTheme';
@@ -12,6 +13,6 @@ interface IconProps {
 }
 
 /** Icons are decoration. The control or text beside them carries the meaning. */
-export function Icon({ name, size = 24, color = 'primary' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 24, color = 'primary' }: IconProps) {
   return <MaterialCommunityIcons name={name} size={size} color={usePalette()[color]} aria-hidden />;
-}
+});

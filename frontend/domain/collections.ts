@@ -36,6 +36,16 @@ export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): nu
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
+/** Computes each result once per argument object. The argument must never be mutated. */
+export function memoizeByIdentity<Key extends object, Result>(compute: (key: Key) => Result) {
+  const results = new WeakMap<Key, Result>();
+  return (key: Key): Result => {
+    const result = results.get(key) ?? compute(key);
+    results.set(key, result);
+    return result;
+  };
+}
+
 const nameCollator = new Intl.Collator('de');
 
 export function sortByName<Item extends { name: string }>(items: Item[]): Item[] {

@@ -29,6 +29,10 @@ export function getAssignment(data: AssignmentSource, projectId: string): Assign
   return { project, customer: getById(data.customers, project.customerId) };
 }
 
+export function formatAssignment({ project, customer }: Assignment): string {
+  return `${project.name} · ${customer.name}`;
+}
+
 export function listCustomerProjects(projects: Project[], customerId: string): Project[] {
   return sortByName(projects.filter((project) => project.customerId === customerId));
 }

@@ -5,7 +5,7 @@ import { timeEntrySchema, type TimeEntry } from '@/models/timeEntry';
 
 import { getMonth } from './calendar';
 import { findById, getById } from './collections';
-import { listDayEntries } from './entryIndex';
+import { deriveMonthIndex, listDayEntries, type EntryChange } from './entryIndex';
 import { findEntryRuleViolation, isOverlapping } from './entryTimes';
 import { resetSheets } from './status';
 
@@ -61,14 +61,15 @@ export function listOverlappingEntries(entries: TimeEntry[], candidate: TimeEntr
   );
 }
 
-function replaceEntryTable(data: AppData, timeEntries: TimeEntry[], changedEntries: TimeEntry[]) {
-  const affectedSheets = listAffectedSheets(data.monthSheets, changedEntries);
+function replaceEntryTable(data: AppData, timeEntries: TimeEntry[], change: EntryChange) {
+  deriveMonthIndex(data.timeEntries, timeEntries, change);
+  const affectedSheets = listAffectedSheets(data.monthSheets, change.removed.concat(change.added));
   return resetSheets({ ...data, timeEntries }, affectedSheets);
 }
 
 export function addEntries(data: AppData, entries: TimeEntry[]): AppData {
   if (entries.length === 0) return data;
-  return replaceEntryTable(data, data.timeEntries.concat(entries), entries);
+  return replaceEntryTable(data, data.timeEntries.concat(entries), { removed: [], added: entries });
 }
 
 /** Adds `entry`, or replaces the entry with its ID. An unchanged entry changes nothing. */
@@ -78,15 +79,16 @@ export function saveEntry(data: AppData, entry: TimeEntry): AppData {
   if (hasSameContent(previous, entry)) return data;
 
   const timeEntries = data.timeEntries.slice();
-  timeEntries[timeEntries.indexOf(previous)] = { ...entry, createdAt: previous.createdAt };
-  return replaceEntryTable(data, timeEntries, [previous, entry]);
+  const changedEntry = { ...entry, createdAt: previous.createdAt };
+  timeEntries[timeEntries.indexOf(previous)] = changedEntry;
+  return replaceEntryTable(data, timeEntries, { removed: [previous], added: [changedEntry] });
 }
 
 export function deleteEntry(data: AppData, entryId: string): AppData {
   const entry = findById(data.timeEntries, entryId);
   if (!entry) return data;
   const timeEntries = data.timeEntries.filter((other) => other !== entry);
-  return replaceEntryTable(data, timeEntries, [entry]);
+  return replaceEntryTable(data, timeEntries, { removed: [entry], added: [] });
 }
 
 /** Adds the entries of the running timer and clears it. Does nothing if it is already cleared. */

@@ -1,8 +1,13 @@
 import type { AppData } from '@/models/appData';
 import type { SheetKey } from '@/models/monthSheet';
+import type { TimeEntry } from '@/models/timeEntry';
 
-import { groupBy } from './collections';
+import { groupBy, memoizeByIdentity } from './collections';
 import { getMonthIndex } from './entryIndex';
+
+const getCustomerIds = memoizeByIdentity(
+  (monthEntries: TimeEntry[]) => new Set(monthEntries.map((entry) => entry.customerId)),
+);
 
 /** Returns the sheets of months before `currentMonth` that are not submitted, newest first. */
 export function listPendingSheets(
@@ -17,7 +22,7 @@ export function listPendingSheets(
     .reverse();
 
   return pastMonths.flatMap((month) => {
-    const customerIds = new Set(entriesByMonth.get(month)?.map((entry) => entry.customerId));
+    const customerIds = new Set(getCustomerIds(entriesByMonth.get(month) ?? []));
     for (const { status, customerId } of sheetsByMonth.get(month) ?? []) {
       if (status === 'submitted') customerIds.delete(customerId);
       else if (status !== 'recorded') customerIds.add(customerId);

@@ -2,8 +2,9 @@
 import type { AppData } from '@/models/appData';
 import type { TimeEntry } from '@/models/timeEntry';
 
+import { memoizeByIdentity } from './collections';
 import { getAssignment, listActiveAssignments, type Assignment } from './customers';
-import { getMonthIndex } from './entryIndex';
+import { getMonthIndex, listMonthEntries } from './entryIndex';
 import { compareByStart } from './entryTimes';
 
 const RECENT_MONTH_COUNT = 6;
@@ -11,6 +12,12 @@ const SUGGESTION_COUNT = 5;
 
 export function sortNewestFirst(entries: TimeEntry[]): TimeEntry[] {
   return [...entries].sort((first, second) => compareByStart(second, first));
+}
+
+const getSortedMonth = memoizeByIdentity(sortNewestFirst);
+
+export function listNewestFirst(entries: TimeEntry[], month: string): TimeEntry[] {
+  return getSortedMonth(listMonthEntries(entries, month));
 }
 
 /** Returns up to `count` distinct values of `select`, from the latest months that have entries. */
@@ -22,7 +29,7 @@ function listRecentValues<Value>(
   const index = getMonthIndex(entries);
   const values = new Set<Value>();
   for (const month of [...index.keys()].sort().reverse().slice(0, RECENT_MONTH_COUNT)) {
-    for (const entry of sortNewestFirst(index.get(month) ?? [])) {
+    for (const entry of listNewestFirst(entries, month)) {
       if (values.size === count) return [...values];
       const value = select(entry);
       if (value) values.add(value);

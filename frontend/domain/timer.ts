@@ -40,9 +40,11 @@ export function getElapsedSeconds(timer: RunningTimer, now: Date): number {
 
 /** Makes `projectId` the project of the next start, and of the whole current run. */
 export function selectProject(data: AppData, projectId: string): AppData {
+  const { settings } = data;
   return {
     ...data,
-    settings: { ...data.settings, lastProjectId: projectId },
+    settings:
+      settings.lastProjectId === projectId ? settings : { ...settings, lastProjectId: projectId },
     runningTimer: data.runningTimer && { ...data.runningTimer, projectId },
   };
 }

@@ -1,6 +1,6 @@
 import { useFormik, type FormikValues } from 'formik';
 
-import { showErrorToast } from './useCommit';
+import { showErrorToast } from './errorToast';
 import { useExclusiveAction } from './useExclusiveAction';
 import { useLocalizer } from './useLocalizer';
 

@@ -1,7 +1,7 @@
 import { toast } from 'sonner-native';
 import { useStore } from 'zustand';
 
-import { showErrorToast } from './useCommit';
+import { showErrorToast } from './errorToast';
 import { useLocalizer } from './useLocalizer';
 import { useSession } from './useSession';
 import { useSettings } from './useSettings';

@@ -3,14 +3,9 @@ import { toast } from 'sonner-native';
 
 import type { DataUpdate } from '@/store/appStore';
 
+import { showErrorToast } from './errorToast';
 import { useLocalizer } from './useLocalizer';
 import { useSession } from './useSession';
-
-const ERROR_TOAST_DURATION_MS = 8000;
-
-export function showErrorToast(message: string): void {
-  toast.error(message, { duration: ERROR_TOAST_DURATION_MS });
-}
 
 /**
  * Returns a function that commits an update and reports whether it was stored.

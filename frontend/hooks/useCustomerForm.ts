@@ -12,11 +12,11 @@ import { useCommit } from './useCommit';
 import { useFormScreen } from './useFormScreen';
 import { useLocalizer } from './useLocalizer';
 import { useRecordActions } from './useRecordActions';
-import { useServices, useTable } from './useSession';
+import { useAppData, useServices } from './useSession';
 import { checkLength, checkUniqueName } from './validation';
 
 export function useCustomerForm(customerId?: string) {
-  const customers = useTable('customers');
+  const { customers } = useAppData();
   const { createId, getNow } = useServices();
   const { t } = useLocalizer();
   const commit = useCommit();

@@ -1,26 +1,15 @@
-import { useRef } from 'react';
-
-import { getLocalDate } from '@/domain/calendar';
 import { findById, getById } from '@/domain/collections';
-import {
-  createEntry,
-  deleteEntry,
-  hasSameContent,
-  saveEntry,
-  type EntryFields,
-} from '@/domain/entryChanges';
+import { createEntry, deleteEntry, hasSameContent, saveEntry } from '@/domain/entryChanges';
 import {
   createEntryTimesInput,
   resolveEntryTimes,
   type EntryTimesInput,
 } from '@/domain/entryInput';
-import { prefillEntry } from '@/domain/entryPrefill';
-import type { AppData } from '@/models/appData';
 import type { WorkMode } from '@/models/fields';
-import { MAX_DESCRIPTION_LENGTH, type TimeEntry } from '@/models/timeEntry';
-import type { EntryEditParams } from '@/navigation/routes';
+import { MAX_DESCRIPTION_LENGTH } from '@/models/timeEntry';
 
 import { useCommit } from './useCommit';
+import type { EntryDraft } from './useEntryDraft';
 import { useEntryWarnings } from './useEntryWarnings';
 import { useFormScreen } from './useFormScreen';
 import { useLocalizer } from './useLocalizer';
@@ -31,38 +20,6 @@ interface EntryValues extends EntryTimesInput {
   projectId: string;
   description: string;
   mode: WorkMode;
-}
-
-export interface EntryDraft {
-  id: string;
-  fields: EntryFields;
-  /** The stored entry, when one is edited. */
-  original?: TimeEntry;
-}
-
-function createDraft(
-  data: AppData,
-  params: EntryEditParams,
-  newId: string,
-  today: string,
-): EntryDraft | undefined {
-  if (params.kind === 'new') {
-    const fields = prefillEntry(data, params.date, params.customerId);
-    return fields && { id: newId, fields };
-  }
-  const entry = getById(data.timeEntries, params.entryId);
-  return params.kind === 'edit'
-    ? { id: entry.id, fields: entry, original: entry }
-    : { id: newId, fields: { ...entry, date: today } };
-}
-
-/** Undefined while there is no project to record time for. Once it exists, it stays fixed. */
-export function useEntryDraft(params: EntryEditParams): EntryDraft | undefined {
-  const data = useAppData();
-  const { createId, getNow } = useServices();
-  const draftRef = useRef<EntryDraft>(undefined);
-  draftRef.current ??= createDraft(data, params, createId(), getLocalDate(getNow()));
-  return draftRef.current;
 }
 
 export function useEntryForm({ id, fields, original }: EntryDraft) {

@@ -5,12 +5,12 @@ import { findById, sortByName } from '@/domain/collections';
 import { getAssignment, type Assignment } from '@/domain/customers';
 import { searchEntries } from '@/domain/entrySearch';
 import { getDayHours, sumSheetHours } from '@/domain/periodHours';
-import { sortNewestFirst } from '@/domain/recentUse';
+import { listNewestFirst } from '@/domain/recentUse';
 import type { TimeEntry } from '@/models/timeEntry';
 
 import { useToday } from './useClock';
 import { useSelectedMonth } from './useSelectedMonth';
-import { useTable } from './useSession';
+import { useAppData } from './useSession';
 import { useMonthTimesheets } from './useTimesheets';
 
 const SEARCH_PAGE_SIZE = 100;
@@ -30,9 +30,7 @@ function getNewEntryDate(month: string, today: string): string {
 }
 
 export function useEntryList() {
-  const timeEntries = useTable('timeEntries');
-  const customers = useTable('customers');
-  const projects = useTable('projects');
+  const { timeEntries, customers, projects } = useAppData();
   const today = useToday();
   const { month, selectMonth } = useSelectedMonth();
   const [filterId, setFilterId] = useState<string>();
@@ -49,7 +47,9 @@ export function useEntryList() {
     );
     const entries = searchText
       ? searchEntries(timeEntries, searchText, searchLimit, customerId)
-      : sortNewestFirst(shownSheets.flatMap(({ rows }) => rows.flatMap((row) => row.entries)));
+      : listNewestFirst(timeEntries, month).filter(
+          (entry) => !customerId || entry.customerId === customerId,
+        );
     return entries.map((entry, index): EntryListItem => {
       const isFirstOfDay = entries[index - 1]?.date !== entry.date;
       return {
@@ -61,7 +61,7 @@ export function useEntryList() {
           isFirstOfDay && !searchText ? getDayHours(shownSheets, entry.date).total : undefined,
       };
     });
-  }, [timesheets, timeEntries, customers, projects, customerId, searchText, searchLimit]);
+  }, [timesheets, timeEntries, customers, projects, customerId, searchText, searchLimit, month]);
 
   const findTimesheet = (id: string) => timesheets.find(({ customer }) => customer.id === id);
   return {
@@ -76,6 +76,8 @@ export function useEntryList() {
       .filter(({ id, archived }) => !archived || id === customerId || findTimesheet(id))
       .map((customer) => ({ customer, hundredths: findTimesheet(customer.id)?.totals.total ?? 0 })),
     query,
+    /** Changes whenever the list shows another selection, which then starts at its top. */
+    listKey: [month, customerId, searchText].join(),
     isSearching: searchText !== '',
     changeQuery: (text: string | undefined) => {
       setQuery(text);

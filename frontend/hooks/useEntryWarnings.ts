@@ -1,5 +1,5 @@
 import { getById } from '@/domain/collections';
-import { getAssignment } from '@/domain/customers';
+import { formatAssignment, getAssignment } from '@/domain/customers';
 import { listAffectedSheets, listOverlappingEntries } from '@/domain/entryChanges';
 import type { Localizer } from '@/locales/localizer';
 import type { AppData } from '@/models/appData';
@@ -8,10 +8,9 @@ import type { TimeEntry } from '@/models/timeEntry';
 
 import { useConfirm } from './useConfirm';
 import { useLocalizer } from './useLocalizer';
-import { formatAssignment } from './useProjectOptions';
 import { useSession } from './useSession';
 
-export function describeSheetReset(data: AppData, sheet: MonthSheet, localizer: Localizer): string {
+function describeSheetReset(data: AppData, sheet: MonthSheet, localizer: Localizer): string {
   return localizer.t('entries.warnings.sheetReset', {
     customer: getById(data.customers, sheet.customerId).name,
     month: localizer.formatMonth(sheet.month),

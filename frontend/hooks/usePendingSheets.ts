@@ -4,11 +4,10 @@ import { listPendingSheets } from '@/domain/pendingSheets';
 import type { SheetKey } from '@/models/monthSheet';
 
 import { useCurrentMonth } from './useClock';
-import { useTable } from './useSession';
+import { useAppData } from './useSession';
 
 export function usePendingSheets(): SheetKey[] {
-  const timeEntries = useTable('timeEntries');
-  const monthSheets = useTable('monthSheets');
+  const { timeEntries, monthSheets } = useAppData();
   const currentMonth = useCurrentMonth();
   return useMemo(
     () => listPendingSheets({ timeEntries, monthSheets }, currentMonth),

@@ -1,14 +1,10 @@
-import { getAssignment, listActiveAssignments, type Assignment } from '@/domain/customers';
+import { formatAssignment, getAssignment, listActiveAssignments } from '@/domain/customers';
 
-import { useTable } from './useSession';
-
-export function formatAssignment({ project, customer }: Assignment): string {
-  return `${project.name} · ${customer.name}`;
-}
+import { useAppData } from './useSession';
 
 /** The active projects as picker options. `selectedId` stays among them even if it is archived. */
 export function useProjectOptions(selectedId: string) {
-  const source = { customers: useTable('customers'), projects: useTable('projects') };
+  const source = useAppData();
   const assignments = listActiveAssignments(source);
   if (!assignments.some(({ project }) => project.id === selectedId)) {
     assignments.unshift(getAssignment(source, selectedId));

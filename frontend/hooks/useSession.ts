@@ -1,5 +1,4 @@
 import { createContext, useContext } from 'react';
-import { useStore } from 'zustand';
 
 import type { AppData } from '@/models/appData';
 import type { AppServices } from '@/services/appServices';
@@ -17,12 +16,11 @@ export function useServices(): AppServices {
   return useSession().services;
 }
 
-/** Re-renders after every commit. */
-export function useAppData(): AppData {
-  return useStore(useSession().store, (state) => state.data);
-}
+/** Components get the data from the nearest DataScope, which subscribes to the store. */
+export const AppDataContext = createContext<AppData | undefined>(undefined);
 
-/** Re-renders only after a commit that changes the table. */
-export function useTable<Name extends keyof AppData>(tableName: Name): AppData[Name] {
-  return useStore(useSession().store, (state) => state.data[tableName]);
+export function useAppData(): AppData {
+  const data = useContext(AppDataContext);
+  if (!data) throw new Error('useAppData was called outside DataScope');
+  return data;
 }

@@ -2,12 +2,12 @@ import { updateSettings } from '@/domain/settings';
 import type { Settings } from '@/models/settings';
 
 import { useCommit } from './useCommit';
-import { useTable } from './useSession';
+import { useAppData } from './useSession';
 
 export function useSettings() {
   const commit = useCommit();
   return {
-    settings: useTable('settings'),
+    settings: useAppData().settings,
     saveSettings: (changes: Partial<Settings>, successMessage?: string) =>
       commit((data) => updateSettings(data, changes), successMessage),
   };

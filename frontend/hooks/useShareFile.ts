@@ -1,4 +1,4 @@
-import { showErrorToast } from './useCommit';
+import { showErrorToast } from './errorToast';
 import { useLocalizer } from './useLocalizer';
 import { useServices } from './useSession';
 

@@ -8,12 +8,12 @@ import { MAX_NAME_LENGTH } from '@/models/fields';
 import { useCommit } from './useCommit';
 import { useFormScreen } from './useFormScreen';
 import { useLocalizer } from './useLocalizer';
-import { useServices, useTable } from './useSession';
+import { useAppData, useServices } from './useSession';
 import { useSheetStatus } from './useSheetStatus';
 import { checkRequired } from './validation';
 
 export function useSignatureForm(timesheet: Timesheet, signer: Signer) {
-  const { savedSignaturePath } = useTable('settings');
+  const { savedSignaturePath } = useAppData().settings;
   const { getNow } = useServices();
   const { t } = useLocalizer();
   const commit = useCommit();

@@ -1,22 +1,23 @@
 import { useState } from 'react';
 
-import {
-  MAX_LABEL_LENGTH,
-  type ExtractTemplateResponse,
-  type TemplateColumn,
-  type TemplateLayout,
-} from '@contracts/templateExtraction';
+import type { ExtractTemplateResponse } from '@contracts/templateExtraction';
 
 import { getMonth } from '@/domain/calendar';
-import { findLatestEntry } from '@/domain/recentUse';
-import { deleteTemplate, saveTemplate, suggestBindingSource } from '@/domain/templates';
-import { listStandardColumns } from '@/export/sheetColumns';
-import { getSheetLocalizer } from '@/export/sheetLanguage';
 import { listCustomerProjects } from '@/domain/customers';
-import type { Localizer } from '@/locales/localizer';
-import type { Translate } from '@/locales/translation';
-import { MAX_FIXED_TEXT_LENGTH, type HeaderFieldBinding, type Template } from '@/models/template';
+import { findLatestEntry } from '@/domain/recentUse';
+import { deleteTemplate, saveTemplate } from '@/domain/templates';
+import { getSheetLocalizer } from '@/export/sheetLanguage';
+import type { Template } from '@/models/template';
 
+import {
+  checkFixedText,
+  checkLabel,
+  convertToLayout,
+  convertToValues,
+  createStandardLayout,
+  suggestBindings,
+  type TemplateValues,
+} from './templateValues';
 import { useToday } from './useClock';
 import { useCommit } from './useCommit';
 import { useConfirm } from './useConfirm';
@@ -24,92 +25,9 @@ import { useFormScreen } from './useFormScreen';
 import { useLocalizer } from './useLocalizer';
 import { useAppData, useServices } from './useSession';
 import { useTimesheet } from './useTimesheets';
-import { checkLength, checkRequired } from './validation';
 
-const STANDARD_SOURCES = [
-  'freelancerName',
-  'taxId',
-  'customer',
-  'reference',
-  'month',
-  'projects',
-] as const;
 /** The `sourceModel` of a template that no model, or an unnamed one, produced. */
 const NO_SOURCE_MODEL = '';
-
-export interface HeaderFieldValues {
-  /** Identifies the field while it is moved or renamed. */
-  id: string;
-  label: string;
-  source: HeaderFieldBinding['source'];
-  text: string;
-}
-
-interface TemplateValues {
-  columns: TemplateColumn[];
-  headerFields: HeaderFieldValues[];
-  orientation: TemplateLayout['orientation'];
-}
-
-type BoundLayout = TemplateLayout & Pick<Template, 'headerFieldBindings'>;
-
-function createStandardLayout(localizer: Localizer): BoundLayout {
-  return {
-    columns: listStandardColumns(localizer),
-    headerFields: STANDARD_SOURCES.map((source) =>
-      localizer.t(`template.standardFields.${source}`),
-    ),
-    headerFieldBindings: STANDARD_SOURCES.map((source) => ({ source })),
-    orientation: 'portrait',
-  };
-}
-
-function suggestBindings(layout: TemplateLayout): BoundLayout {
-  const headerFieldBindings = layout.headerFields.map((label) => ({
-    source: suggestBindingSource(label),
-  }));
-  return { ...layout, headerFieldBindings };
-}
-
-function convertToValues({
-  columns,
-  headerFields,
-  headerFieldBindings,
-  orientation,
-}: BoundLayout): TemplateValues {
-  return {
-    columns,
-    orientation,
-    headerFields: headerFields.map((label, index) => ({
-      id: String(index),
-      label,
-      source: headerFieldBindings?.[index]?.source ?? 'none',
-      text: headerFieldBindings?.[index]?.text ?? '',
-    })),
-  };
-}
-
-function convertToLayout({ columns, headerFields, orientation }: TemplateValues): BoundLayout {
-  return {
-    columns,
-    orientation,
-    headerFields: headerFields.map((field) => field.label),
-    headerFieldBindings: headerFields.map(({ source, text }) =>
-      source === 'text' ? { source, text: text.trim() } : { source },
-    ),
-  };
-}
-
-export function checkLabel(label: string, t: Translate): string | undefined {
-  return checkRequired(label, MAX_LABEL_LENGTH, t);
-}
-
-export function checkFixedText(
-  { source, text }: HeaderFieldValues,
-  t: Translate,
-): string | undefined {
-  return source === 'text' ? checkLength(text, MAX_FIXED_TEXT_LENGTH, t) : undefined;
-}
 
 /** The customer's latest sheet with entries, or else this month's. */
 function useSampleTimesheet(customerId: string) {

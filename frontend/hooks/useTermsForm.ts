@@ -9,7 +9,7 @@ import { customerSchema, type Customer } from '@/models/customer';
 import { useCommit } from './useCommit';
 import { useFormScreen } from './useFormScreen';
 import { useLocalizer } from './useLocalizer';
-import { useTable } from './useSession';
+import { useAppData } from './useSession';
 
 interface TermsValues {
   roundingMinutes: string;
@@ -41,7 +41,7 @@ function convertToTerms(values: TermsValues): Partial<Customer> {
 }
 
 export function useTermsForm(customerId: string) {
-  const customer = getById(useTable('customers'), customerId);
+  const customer = getById(useAppData().customers, customerId);
   const { t, formatDecimal } = useLocalizer();
   const commit = useCommit();
   const formatOptionalHours = (hours?: number) => (hours === undefined ? '' : formatDecimal(hours));

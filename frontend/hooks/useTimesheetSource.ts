@@ -1,14 +1,14 @@
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { useMemo } from 'react';
 
 import type { TimesheetSource } from '@/domain/timesheet';
 
-import { useSession } from './useSession';
+import { useAppData } from './useSession';
 
-/** The tables that sheets are built from. Pausing or resuming the timer leaves it identical. */
+/** The tables that sheets are built from. Starting or pausing the timer leaves it identical. */
 export function useTimesheetSource(): TimesheetSource {
-  return useStore(
-    useSession().store,
-    useShallow(({ data: { runningTimer, ...source } }) => source),
+  const { settings, customers, projects, timeEntries, templates, monthSheets } = useAppData();
+  return useMemo(
+    () => ({ settings, customers, projects, timeEntries, templates, monthSheets }),
+    [settings, customers, projects, timeEntries, templates, monthSheets],
   );
 }

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
 
+import { DataScope, ScreenDataScope } from '@/components/DataScope';
 import { useBackgroundTasks } from '@/hooks/useBackgroundTasks';
 import { CsvImportScreen } from '@/screens/CsvImportScreen';
 import { CustomerEditScreen } from '@/screens/CustomerEditScreen';
@@ -29,11 +31,22 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+const SCREEN_OPTIONS = { headerShown: false };
+
+function renderInDataScope({ children }: { children: ReactElement }) {
+  return <ScreenDataScope>{children}</ScreenDataScope>;
+}
+
 function TabNavigator() {
   return (
     <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      tabBar={(props) => (
+        <DataScope isDeferred>
+          <TabBar {...props} />
+        </DataScope>
+      )}
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={renderInDataScope}
     >
       <Tab.Screen name="Track" component={TrackScreen} />
       <Tab.Screen name="Entries" component={EntriesScreen} />
@@ -52,7 +65,7 @@ export function AppNavigator() {
     <NavigationContainer
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background, primary } }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderInDataScope}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="EntryEdit" component={EntryEditScreen} />
         <Stack.Screen name="TimesheetPreview" component={TimesheetPreviewScreen} />

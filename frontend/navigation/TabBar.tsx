@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
@@ -10,6 +11,7 @@ import { spacing } from '@/theme/tokens';
 import { createStyleHook } from '@/theme/useTheme';
 
 import type { TabRoutes } from './routes';
+import { useTabPreloading } from './useTabPreloading';
 
 const MAX_BADGE_COUNT = 99;
 
@@ -25,10 +27,10 @@ interface TabProps {
   name: keyof TabRoutes;
   isSelected: boolean;
   badgeCount: number;
-  onPress: () => void;
+  navigation: BottomTabBarProps['navigation'];
 }
 
-function Tab({ name, isSelected, badgeCount, onPress }: TabProps) {
+const Tab = memo(function Tab({ name, isSelected, badgeCount, navigation }: TabProps) {
   const styles = useStyles();
   const { t } = useLocalizer();
   const title = t(`common.tabs.${name}`);
@@ -39,7 +41,7 @@ function Tab({ name, isSelected, badgeCount, onPress }: TabProps) {
       role="tab"
       aria-selected={isSelected}
       aria-label={label}
-      onPress={onPress}
+      onPress={() => navigation.navigate(name)}
       style={styles.tab}
     >
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
@@ -65,10 +67,11 @@ function Tab({ name, isSelected, badgeCount, onPress }: TabProps) {
       </Text>
     </Touchable>
   );
-}
+});
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  useTabPreloading(navigation);
   const pendingCount = usePendingSheets().length;
   return (
     <View
@@ -81,7 +84,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           name={route.name as keyof TabRoutes}
           isSelected={index === state.index}
           badgeCount={route.name === 'Timesheets' ? pendingCount : 0}
-          onPress={() => navigation.navigate(route.name)}
+          navigation={navigation}
         />
       ))}
     </View>

@@ -6,12 +6,12 @@ import { CustomerList } from '@/components/customers/CustomerList';
 import { TabHeader } from '@/components/layouts/Header';
 import { Screen, ScrollContent } from '@/components/layouts/Screen';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useTable } from '@/hooks/useSession';
+import { useAppData } from '@/hooks/useSession';
 
 export function CustomersScreen() {
   const navigation = useNavigation();
   const { t } = useLocalizer();
-  const hasCustomers = useTable('customers').length > 0;
+  const hasCustomers = useAppData().customers.length > 0;
   const openCustomer = (customerId?: string) => navigation.navigate('CustomerEdit', { customerId });
   return (
     <Screen header={<TabHeader title={t('common.tabs.Customers')} />}>

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { AddButton } from '@/components/AddButton';
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { CustomerFilter } from '@/components/entries/CustomerFilter';
 import { EntryList } from '@/components/entries/EntryList';
 import { SearchField } from '@/components/entries/SearchField';
+import { GoToTimerButton } from '@/components/GoToTimerButton';
 import { IconButton } from '@/components/IconButton';
 import { TabHeader } from '@/components/layouts/Header';
 import { MonthSelector } from '@/components/layouts/MonthSelector';
@@ -53,12 +53,7 @@ export function EntriesScreen() {
       title={t('entries.empty.title')}
       message={t('entries.empty.message')}
     >
-      <Button
-        variant="tonal"
-        icon="timer-outline"
-        label={t('entries.empty.action')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Track' })}
-      />
+      <GoToTimerButton />
     </EmptyState>
   );
 

@@ -2,7 +2,7 @@ import { AddCustomerPrompt } from '@/components/customers/AddCustomerPrompt';
 import { EntryForm } from '@/components/entries/EntryForm';
 import { StackHeader } from '@/components/layouts/Header';
 import { ScrollScreen } from '@/components/layouts/Screen';
-import { useEntryDraft } from '@/hooks/useEntryForm';
+import { useEntryDraft } from '@/hooks/useEntryDraft';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
 

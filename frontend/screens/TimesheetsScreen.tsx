@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { GoToTimerButton } from '@/components/GoToTimerButton';
 import { IconButton } from '@/components/IconButton';
 import { TabHeader } from '@/components/layouts/Header';
 import { MonthSelector } from '@/components/layouts/MonthSelector';
@@ -70,12 +70,7 @@ export function TimesheetsScreen() {
           title={t('timesheets.empty.title')}
           message={t('timesheets.empty.message')}
         >
-          <Button
-            variant="tonal"
-            icon="timer-outline"
-            label={t('entries.empty.action')}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Track' })}
-          />
+          <GoToTimerButton />
         </EmptyState>
       )}
       {timesheets.map((timesheet) => (

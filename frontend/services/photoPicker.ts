@@ -1,6 +1,6 @@
 export type PhotoSource = 'camera' | 'library';
 
-export type PhotoResult =
+type PhotoResult =
   { status: 'picked'; uri: string } | { status: 'cancelled' } | { status: 'cameraDenied' };
 
 export interface PhotoPicker {

@@ -21,14 +21,14 @@ function runWithoutNodeGlobals<Result>(operation: () => Result): Result {
 }
 
 it.each([
-  ['de', 0, '0 Projekte'],
-  ['de', 1, '1 Projekt'],
-  ['en', 1, '1 project'],
-  ['en', 2, '2 projects'],
+  ['de', 0, '0 Kunden'],
+  ['de', 1, '1 Kunde'],
+  ['en', 1, '1 customer'],
+  ['en', 2, '2 customers'],
 ])('selects the %s plural form for %i', (language, count, expectedText) => {
   const text = runWithoutNodeGlobals(() => {
     const { getLocalizer } = jest.requireActual('@/locales/localizer');
-    return getLocalizer(language).t('customers.projectCount', { count });
+    return getLocalizer(language).t('backup.counts.customers', { count, text: count });
   });
   expect(text).toBe(expectedText);
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import * as textModule from '@/components/Text';
 import {
   getControl,
   pickOption,
@@ -8,6 +9,7 @@ import {
   tapInOrder,
 } from '@test/support/app/interactions';
 import {
+  advanceTimers,
   changeAppState,
   launchApp,
   launchOnDevice,
@@ -68,6 +70,21 @@ describe('Track', () => {
     await setClock(device, '2026-03-12T13:15');
 
     expect(screen.getByLabelText('Today 5.75 h')).toBeOnTheScreen();
+  });
+
+  it('re-renders no text but the elapsed time on a tick', async () => {
+    const textSpy = jest.spyOn(textModule, 'Text');
+    const device = await launchApp(buildAppData(RUNNING_SINCE_NINE), {
+      now: '2026-03-12T10:00:00',
+    });
+    await advanceTimers(10_000);
+    textSpy.mockClear();
+
+    await setClock(device, '2026-03-12T10:00:01');
+
+    expect(textSpy.mock.calls.map(([props]) => props.children)).toEqual(['01:00:01']);
+    quitApp();
+    textSpy.mockRestore();
   });
 
   it('moves the date and the total on at midnight', async () => {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { sortByName } from '@/domain/collections';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useTable } from '@/hooks/useSession';
+import { useAppData } from '@/hooks/useSession';
 import { checkLength } from '@/hooks/validation';
 import type { CsvAnswers } from '@/import/csv/planCsvImport';
 import type { CsvFile } from '@/import/csv/readCsv';
@@ -21,7 +21,7 @@ interface AnswerProps {
 
 function CustomerQuestion({ rowCount, answers, onAnswer }: AnswerProps & { rowCount: number }) {
   const { t } = useLocalizer();
-  const customers = sortByName(useTable('customers').filter((customer) => !customer.archived));
+  const customers = sortByName(useAppData().customers.filter((customer) => !customer.archived));
   const [choice, setChoice] = useState(customers.length === 0 ? NEW_CUSTOMER : undefined);
   const name = answers.customer && 'name' in answers.customer ? answers.customer.name : '';
 

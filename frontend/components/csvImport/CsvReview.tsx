@@ -4,7 +4,7 @@ import { ProgressBar } from 'react-native-paper';
 
 import { useCsvPlan } from '@/hooks/useCsvPlan';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useTable } from '@/hooks/useSession';
+import { useAppData } from '@/hooks/useSession';
 import { describeCsvProblem } from '@/import/csv/messages';
 import type { CsvFile } from '@/import/csv/readCsv';
 
@@ -19,7 +19,7 @@ import { listReviewGroups } from './reviewGroups';
 export function CsvReview({ file, fileCard }: { file?: CsvFile; fileCard: ReactNode }) {
   const localizer = useLocalizer();
   const { t, formatInteger } = localizer;
-  const customers = useTable('customers');
+  const { customers } = useAppData();
   const review = useCsvPlan(file);
   const { plan } = review;
   const groups = useMemo(

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useTable } from '@/hooks/useSession';
+import { useAppData } from '@/hooks/useSession';
 
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
@@ -10,7 +10,7 @@ import { EmptyState } from '../EmptyState';
 export function AddCustomerPrompt() {
   const navigation = useNavigation();
   const { t } = useLocalizer();
-  const hasCustomers = useTable('customers').length > 0;
+  const hasCustomers = useAppData().customers.length > 0;
   return (
     <EmptyState
       icon="briefcase-plus-outline"

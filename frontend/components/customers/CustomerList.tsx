@@ -2,7 +2,7 @@ import { sortByName } from '@/domain/collections';
 import { listCustomerProjects } from '@/domain/customers';
 import { useCurrentMonth } from '@/hooks/useClock';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useTable } from '@/hooks/useSession';
+import { useAppData } from '@/hooks/useSession';
 import { useMonthTimesheets } from '@/hooks/useTimesheets';
 import type { Customer } from '@/models/customer';
 
@@ -11,8 +11,8 @@ import { CustomerCard } from './CustomerCard';
 
 export function CustomerList({ onOpen }: { onOpen: (customerId: string) => void }) {
   const { t, formatMonth } = useLocalizer();
-  const customers = sortByName(useTable('customers'));
-  const projects = useTable('projects');
+  const customers = sortByName(useAppData().customers);
+  const { projects } = useAppData();
   const month = useCurrentMonth();
   const timesheets = useMonthTimesheets(month);
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { listCustomerProjects } from '@/domain/customers';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useTable } from '@/hooks/useSession';
+import { useAppData } from '@/hooks/useSession';
 
 import { Section } from '../layouts/Section';
 import { ListCard } from '../lists/ListCard';
@@ -11,7 +11,7 @@ import { ListRow } from '../lists/ListRow';
 export function ProjectSection({ customerId }: { customerId: string }) {
   const navigation = useNavigation();
   const { t } = useLocalizer();
-  const projects = listCustomerProjects(useTable('projects'), customerId);
+  const projects = listCustomerProjects(useAppData().projects, customerId);
   const activeFirst = [
     ...projects.filter(({ archived }) => !archived),
     ...projects.filter(({ archived }) => archived),

@@ -1,7 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { normalizeEndTime } from '@/domain/localTime';
-import { useEntryForm, type EntryDraft } from '@/hooks/useEntryForm';
+import type { EntryDraft } from '@/hooks/useEntryDraft';
+import { useEntryForm } from '@/hooks/useEntryForm';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useProjectOptions } from '@/hooks/useProjectOptions';
 

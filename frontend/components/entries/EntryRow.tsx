@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { getDayOfMonth, getMonth, getYear } from '@/domain/calendar';
+import { formatAssignment } from '@/domain/customers';
 import { getWorkedMinutes } from '@/domain/entryTimes';
 import { convertToHundredths } from '@/domain/hours';
 import type { EntryListItem } from '@/hooks/useEntryList';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { formatAssignment } from '@/hooks/useProjectOptions';
 import { formatDuration } from '@/locales/formatter';
 import { radius, spacing } from '@/theme/tokens';
 import { createStyleHook } from '@/theme/useTheme';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { listRecentDescriptions } from '@/domain/recentUse';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useTable } from '@/hooks/useSession';
+import { useAppData } from '@/hooks/useSession';
 import { spacing } from '@/theme/tokens';
 
 import { Chip, ChipScroller } from '../Chip';
@@ -19,7 +19,7 @@ interface DescriptionFieldProps extends Pick<
 
 export function DescriptionField({ projectId, ...fieldProps }: DescriptionFieldProps) {
   const { t } = useLocalizer();
-  const entries = useTable('timeEntries');
+  const entries = useAppData().timeEntries;
   const suggestions = useMemo(
     () => listRecentDescriptions(entries, projectId),
     [entries, projectId],

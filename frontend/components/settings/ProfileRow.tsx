@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useTable } from '@/hooks/useSession';
+import { useAppData } from '@/hooks/useSession';
 import { createStyleHook } from '@/theme/useTheme';
 
 import { Icon } from '../Icon';
@@ -19,7 +19,7 @@ export function ProfileRow() {
   const styles = useStyles();
   const navigation = useNavigation();
   const { t } = useLocalizer();
-  const { freelancerName, taxId } = useTable('settings');
+  const { freelancerName, taxId } = useAppData().settings;
   return (
     <ListCard>
       <ListRow

@@ -4,7 +4,7 @@ import type { TemplateColumn } from '@contracts/templateExtraction';
 
 import { listStandardColumns } from '@/export/sheetColumns';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { checkLabel } from '@/hooks/useTemplateForm';
+import { checkLabel } from '@/hooks/templateValues';
 import type { Localizer } from '@/locales/localizer';
 
 import { TextField } from '../forms/TextField';

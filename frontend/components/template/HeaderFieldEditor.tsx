@@ -2,7 +2,7 @@ import { MAX_HEADER_FIELD_COUNT } from '@contracts/templateExtraction';
 
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useServices } from '@/hooks/useSession';
-import { checkFixedText, checkLabel, type HeaderFieldValues } from '@/hooks/useTemplateForm';
+import { checkFixedText, checkLabel, type HeaderFieldValues } from '@/hooks/templateValues';
 import { BINDING_SOURCES } from '@/models/template';
 
 import { SelectField } from '../forms/SelectField';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { findById } from '@/domain/collections';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useTable } from '@/hooks/useSession';
+import { useAppData } from '@/hooks/useSession';
 import { useTemplatePhoto } from '@/hooks/useTemplatePhoto';
 import type { Customer } from '@/models/customer';
 import { spacing } from '@/theme/tokens';
@@ -21,7 +21,7 @@ export function TemplateSection({ customer }: { customer: Customer }) {
   const navigation = useNavigation();
   const { t } = useLocalizer();
   const isOnline = useIsOnline();
-  const template = findById(useTable('templates'), customer.templateId);
+  const template = findById(useAppData().templates, customer.templateId);
   const photo = useTemplatePhoto(customer.id);
   return (
     <Section title={t('template.sectionTitle')}>

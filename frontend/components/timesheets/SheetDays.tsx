@@ -6,7 +6,7 @@ import type { Timesheet, TimesheetRow } from '@/domain/timesheet';
 import { getSheetLocalizer } from '@/export/sheetLanguage';
 import { listSheetNotes } from '@/export/sheetNotes';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useTable } from '@/hooks/useSession';
+import { useAppData } from '@/hooks/useSession';
 import type { EntryEditParams } from '@/navigation/routes';
 
 import { ListRow } from '../lists/ListRow';
@@ -20,7 +20,7 @@ export function SheetDays({ timesheet }: { timesheet: Timesheet }) {
   const navigation = useNavigation();
   const localizer = useLocalizer();
   const { t, formatLongDay } = localizer;
-  const projects = useTable('projects');
+  const { projects } = useAppData();
   const [openRow, setOpenRow] = useState<TimesheetRow>();
   const sheetLocalizer = getSheetLocalizer(timesheet.customer, localizer.language);
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import type { Assignment } from '@/domain/customers';
+import { formatAssignment, type Assignment } from '@/domain/customers';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { formatAssignment, useProjectOptions } from '@/hooks/useProjectOptions';
+import { useProjectOptions } from '@/hooks/useProjectOptions';
 import { radius, spacing } from '@/theme/tokens';
 import { createStyleHook } from '@/theme/useTheme';
 

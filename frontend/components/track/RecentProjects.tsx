@@ -1,6 +1,5 @@
-import type { Assignment } from '@/domain/customers';
+import { formatAssignment, type Assignment } from '@/domain/customers';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { formatAssignment } from '@/hooks/useProjectOptions';
 
 import { Icon } from '../Icon';
 import { Section } from '../layouts/Section';

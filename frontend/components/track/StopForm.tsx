@@ -2,8 +2,8 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useEffect, useState, type RefObject } from 'react';
 import { View } from 'react-native';
 
+import { formatAssignment } from '@/domain/customers';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { formatAssignment } from '@/hooks/useProjectOptions';
 import { useStopForm } from '@/hooks/useStopForm';
 import type { StopRequest } from '@/hooks/useTimer';
 
