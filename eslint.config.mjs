@@ -45,7 +45,11 @@ const layerRules = layers.slice(1).flatMap((directories, index) => {
   return directories.map((directory) =>
     restrictImports(
       [`frontend/${directory}/**`],
-      [...frontendImports, upwardImports, ...(nodeLayers.includes(directory) ? [nativeImports] : [])],
+      [
+        ...frontendImports,
+        upwardImports,
+        ...(nodeLayers.includes(directory) ? [nativeImports] : []),
+      ],
     ),
   );
 });
@@ -130,7 +134,15 @@ export default defineConfig(
         {
           mode: 'jsx-only',
           'jsx-attributes': {
-            include: ['label', 'title', 'subtitle', 'message', 'placeholder', 'accessibilityLabel', 'aria-label'],
+            include: [
+              'label',
+              'title',
+              'subtitle',
+              'message',
+              'placeholder',
+              'accessibilityLabel',
+              'aria-label',
+            ],
           },
           callees: { exclude: ['.*'] },
         },

@@ -17,7 +17,7 @@ export async function ensureDevServer(): Promise<() => void> {
   if (await isPreviewRunning()) return () => undefined;
 
   // Jest sets NODE_ENV to test, which would change how Metro bundles.
-  const env = { ...process.env, NODE_ENV: 'development', CI: '1' };
+  const env = { ...process.env, NODE_ENV: 'development' as const, CI: '1' };
   const child = spawn('npm', ['run', 'dev'], { env, detached: true, stdio: 'ignore' });
   const stopServer = () => {
     if (child.pid && child.exitCode === null) process.kill(-child.pid, 'SIGTERM');
