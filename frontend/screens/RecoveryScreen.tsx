@@ -12,11 +12,14 @@ import { Notice } from '@/components/Notice';
 import { useCommit } from '@/hooks/useCommit';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useServices } from '@/hooks/useSession';
 import { EMPTY_APP_DATA } from '@/models/appData';
+import { precedeWithSnapshot } from '@/store/backup/importChanges';
 
 /** A restart comes first: storage that failed once often reads again, and a write would end that. */
 export function RecoveryScreen() {
   const { t } = useLocalizer();
+  const services = useServices();
   const commit = useCommit();
   const confirm = useConfirm();
   const [hasRestarted, setHasRestarted] = useState(false);
@@ -29,7 +32,7 @@ export function RecoveryScreen() {
       confirmLabel: t('backup.recovery.startEmptyConfirm'),
       isDestructive: true,
     });
-    if (isConfirmed) await commit(() => EMPTY_APP_DATA);
+    if (isConfirmed) await commit(precedeWithSnapshot(services, () => EMPTY_APP_DATA));
   }
 
   if (!hasRestarted) {

@@ -2,7 +2,7 @@ import type { AppData } from '@/models/appData';
 import type { AppServices } from '@/services/appServices';
 
 import type { DataUpdate } from '../appStore';
-import { writeSnapshot } from './snapshots';
+import { preserveLatestDailySnapshot, writeSnapshot } from './snapshots';
 
 /** Makes `update` write a snapshot first. If that fails, the update does not happen. */
 export function precedeWithSnapshot(
@@ -10,6 +10,10 @@ export function precedeWithSnapshot(
   update: (data: AppData) => AppData,
 ): DataUpdate {
   return async (data) => {
+    // During recovery the store is empty, and the daily snapshot is the newest copy of the data.
+    // If that is unreadable too, it must not stand in the way of restoring another one.
+    if (data.customers.length === 0)
+      await preserveLatestDailySnapshot(fileStore).catch(() => undefined);
     await writeSnapshot(fileStore, 'beforeImport', data, getNow());
     return update(data);
   };

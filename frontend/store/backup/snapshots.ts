@@ -15,6 +15,10 @@ export interface Snapshot {
   createdAt: Date;
 }
 
+function getFileName(kind: SnapshotKind, createdAt: Date): string {
+  return `${kind}_${createdAt.getTime()}.json`;
+}
+
 /** Newest first. */
 export async function listSnapshots(fileStore: FileStore): Promise<Snapshot[]> {
   const fileNames = await fileStore.snapshots.listFileNames();
@@ -31,6 +35,14 @@ export function isDailySnapshotOf(snapshot: Snapshot, now: Date): boolean {
   return snapshot.kind === 'daily' && getLocalDate(snapshot.createdAt) === getLocalDate(now);
 }
 
+/** Copies the newest daily snapshot to the other kind, where today's next one cannot replace it. */
+export async function preserveLatestDailySnapshot(fileStore: FileStore): Promise<void> {
+  const latest = (await listSnapshots(fileStore)).find((snapshot) => snapshot.kind === 'daily');
+  if (!latest) return;
+  const text = await fileStore.snapshots.readText(latest.fileName);
+  await fileStore.snapshots.writeFile(getFileName('beforeImport', latest.createdAt), text);
+}
+
 /**
  * Writes a snapshot, then drops the oldest of its kind. A daily one replaces the same day's.
  * Without customers there is nothing to keep, and an empty snapshot would displace a useful one.
@@ -42,7 +54,7 @@ export async function writeSnapshot(
   now: Date,
 ): Promise<void> {
   if (data.customers.length === 0) return;
-  const fileName = `${kind}_${now.getTime()}.json`;
+  const fileName = getFileName(kind, now);
   await fileStore.snapshots.writeFile(fileName, serializeDataFile(data, now));
 
   const earlierSnapshots = (await listSnapshots(fileStore)).filter(
