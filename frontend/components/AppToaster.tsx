@@ -1,37 +1,33 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
-import { typography, radius } from '@/theme/tokens';
-import { useIsDark, usePalette } from '@/theme/useTheme';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { radius, typography } from '@/theme/tokens';
+import { usePalette } from '@/theme/useTheme';
 
 import { Icon } from './Icon';
 
-/** Keeps a toast below the header's back button and menu. */
-const HEADER_CLEARANCE = 60;
+/** Keeps a toast above the tab bar and a form's buttons. */
+const FOOTER_CLEARANCE = 84;
 
 export function AppToaster() {
   const palette = usePalette();
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight());
   return (
     <Toaster
-      position="top-center"
-      offset={useSafeAreaInsets().top + HEADER_CLEARANCE}
+      position="bottom-center"
+      offset={bottomInset + FOOTER_CLEARANCE}
       duration={2500}
       visibleToasts={1}
-      theme={useIsDark() ? 'dark' : 'light'}
       icons={{
-        success: <Icon name="check-circle" size={20} color="success" />,
-        error: <Icon name="alert-circle" size={20} color="error" />,
+        success: <Icon name="check-circle" size={20} color="inverseOnSurface" />,
+        error: <Icon name="alert-circle" size={20} color="inverseOnSurface" />,
       }}
       toastOptions={{
-        style: {
-          backgroundColor: palette.surface,
-          borderColor: palette.outlineVariant,
-          borderWidth: 1,
-          borderRadius: radius.button,
-        },
+        style: { backgroundColor: palette.inverseSurface, borderRadius: radius.button },
         titleStyle: {
           ...typography.secondaryStrong,
-          color: palette.onSurface,
+          color: palette.inverseOnSurface,
           fontWeight: 'normal',
         },
       }}

@@ -209,7 +209,7 @@ describe('Entry edit', () => {
 
     expect(
       screen.getByText(
-        'On 10 Mar 2026 there already is 11:00–13:00 for Datenmigration · Kranich Logistik AG.',
+        'You already have 11:00–13:00 on 10 Mar 2026 for Datenmigration · Kranich Logistik AG.',
       ),
     ).toBeOnTheScreen();
   });

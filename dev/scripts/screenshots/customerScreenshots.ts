@@ -55,7 +55,7 @@ export const CUSTOMER_SCREENSHOTS: Record<string, Screenshot> = {
     query: SAMPLE,
     steps: combineSteps(openCustomer, (app) => app.tap('Kundenportal')),
   },
-  'template-offline': { query: SAMPLE, steps: combineSteps(openCustomer, goOffline) },
+  'template-offline': { query: SAMPLE, steps: combineSteps(openCustomer, goOffline), height: 900 },
   'template-source': { query: SAMPLE, steps: openSourceDialog },
   'template-camera-denied': {
     query: `${SAMPLE}&failures=cameraDenied`,

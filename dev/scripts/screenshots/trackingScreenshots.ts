@@ -71,7 +71,7 @@ export const TRACKING_SCREENSHOTS: Record<string, Screenshot> = {
       tapButtons((t) => [t('entries.fields.start')]),
     ),
   },
-  'entry-long-text': { query: EDGE_CASES, steps: openEntry },
+  'entry-long-text': { query: EDGE_CASES, steps: openEntry, height: 950 },
   'entry-menu': {
     query: SAMPLE,
     steps: combineSteps(

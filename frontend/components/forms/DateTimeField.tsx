@@ -7,15 +7,22 @@ import { PickerDialog } from '../modals/PickerDialog';
 import type { FieldProps } from './OutlinedField';
 import { PickerField } from './PickerField';
 
-export function DateTimeField(props: FieldProps<string> & { mode: 'date' | 'time' }) {
+interface DateTimeFieldProps extends FieldProps<string> {
+  mode: 'date' | 'time';
+  /** For a date in a field of half the width. */
+  isYearHidden?: boolean;
+}
+
+export function DateTimeField(props: DateTimeFieldProps) {
   const { mode, label, value, onChange, error } = props;
   const { DateTimePicker } = useServices();
-  const { language, formatDate, formatWeekday } = useLocalizer();
+  const { language, formatDate, formatDayAndMonth, formatWeekday } = useLocalizer();
+  const formatDay = props.isYearHidden ? formatDayAndMonth : formatDate;
   const appearance = { isDark: useIsDark(), accentColor: usePalette().primary };
   return (
     <PickerField
       label={label}
-      text={mode === 'date' ? `${formatWeekday(value)}, ${formatDate(value)}` : value}
+      text={mode === 'date' ? `${formatWeekday(value)}, ${formatDay(value)}` : value}
       error={error}
       renderDialog={(closeDialog) => (
         <PickerDialog

@@ -7,7 +7,7 @@ import type { EntryTimes } from '@/models/timeEntry';
 import { radius, spacing } from '@/theme/tokens';
 import { createStyleHook } from '@/theme/useTheme';
 
-import { Fill, Row } from '../Row';
+import { Row } from '../Row';
 import { Text } from '../Text';
 
 /** Shows the break and the worked time that saving `parts` results in. */
@@ -31,17 +31,19 @@ export function WorkedTimeLine({ parts }: { parts: EntryTimes[] }) {
   }
 
   return (
-    <Row accessible aria-live="polite" style={styles.line}>
-      <Fill>
-        <Text variant="secondary">{describeCalculation()}</Text>
-      </Fill>
+    <Row isSpread accessible aria-live="polite" style={styles.line}>
+      <Text variant="secondary" style={styles.calculation}>
+        {describeCalculation()}
+      </Text>
       {parts.length > 0 && <Text variant="figure">{t('common.hours', { hours })}</Text>}
     </Row>
   );
 }
 
 const useStyles = createStyleHook((palette) => ({
+  calculation: { flexGrow: 1, flexBasis: '45%' },
   line: {
+    alignContent: 'center',
     minHeight: 52,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

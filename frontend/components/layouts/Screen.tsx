@@ -64,6 +64,7 @@ const useStyles = createStyleHook((palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
   content: { padding: spacing.lg, gap: spacing.md },
   footer: {
+    gap: spacing.md,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
     borderTopWidth: 1,

@@ -5,8 +5,8 @@ import GorhomBottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useContext, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { createContext, useContext, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,11 +36,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
 const FooterContent = createContext<ReactNode>(null);
 
 function SheetFooter(props: BottomSheetFooterProps) {
-  return (
-    <BottomSheetFooter {...props}>
-      <Footer>{useContext(FooterContent)}</Footer>
-    </BottomSheetFooter>
-  );
+  return <BottomSheetFooter {...props}>{useContext(FooterContent)}</BottomSheetFooter>;
 }
 
 interface BottomSheetProps {
@@ -55,6 +51,12 @@ export function BottomSheet({ onClose, footer, children }: BottomSheetProps) {
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top + spacing.sm;
   const { height } = useWindowDimensions();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const measuredFooter = (
+    <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+      <Footer>{footer}</Footer>
+    </View>
+  );
   return (
     <Animated.View
       exiting={FADE_OUT}
@@ -62,7 +64,7 @@ export function BottomSheet({ onClose, footer, children }: BottomSheetProps) {
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}
     >
-      <FooterContent value={footer}>
+      <FooterContent value={measuredFooter}>
         <GorhomBottomSheet
           accessible={false}
           enablePanDownToClose
@@ -76,11 +78,12 @@ export function BottomSheet({ onClose, footer, children }: BottomSheetProps) {
           onClose={onClose}
         >
           <BottomSheetScrollView
-            enableFooterMarginAdjustment
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
             {children}
+            {/* The footer floats above the content, which must end clear of it. */}
+            <View style={{ height: footerHeight }} />
           </BottomSheetScrollView>
         </GorhomBottomSheet>
       </FooterContent>
@@ -93,7 +96,6 @@ const useStyles = createStyleHook((palette) => ({
   handle: { width: 36, backgroundColor: palette.outline },
   content: {
     paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
     paddingHorizontal: spacing.lg,
     gap: spacing.md,
   },

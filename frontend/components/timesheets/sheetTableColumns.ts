@@ -27,6 +27,7 @@ const MIN_WIDTHS: Record<ColumnKey, number> = {
   description: 150,
 };
 const HEADER_CHARACTER_WIDTH = 6.6;
+const MAX_UNWRAPPED_LABEL_LENGTH = 12;
 const TEMPLATE_COLUMN_GAP = 10;
 const LEFT_ALIGNED_KEYS: ColumnKey[] = ['date', 'weekday', 'description'];
 const BOLD_KEYS: ColumnKey[] = ['remote', 'onsite', 'total'];
@@ -50,8 +51,13 @@ function createColumn(
   };
 }
 
-function getLongestWordWidth(label: string): number {
-  return Math.max(...label.split(' ').map((word) => word.length)) * HEADER_CHARACTER_WIDTH;
+/** A short label stays on one line. A longer one wraps between its words. */
+function getLabelWidth(label: string): number {
+  const longestWordLength = Math.max(...label.split(' ').map((word) => word.length));
+  return (
+    Math.max(longestWordLength, Math.min(label.length, MAX_UNWRAPPED_LABEL_LENGTH)) *
+    HEADER_CHARACTER_WIDTH
+  );
 }
 
 /** The template's columns, or else a compact form of the standard layout. */
@@ -60,7 +66,7 @@ export function listTableColumns(timesheet: Timesheet, localizer: Localizer): Ta
   if (timesheet.template) {
     return timesheet.template.columns.map(({ key, label }) => ({
       ...createColumn(key, label, timesheet, localizer),
-      minWidth: Math.max(MIN_WIDTHS[key], getLongestWordWidth(label)) + TEMPLATE_COLUMN_GAP,
+      minWidth: Math.max(MIN_WIDTHS[key], getLabelWidth(label)) + TEMPLATE_COLUMN_GAP,
     }));
   }
   return [

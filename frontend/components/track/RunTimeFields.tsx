@@ -22,12 +22,14 @@ export function RunTimeFields({ start, end, areDatesShown }: RunTimeFieldsProps)
         <FieldPair>
           <DateTimeField
             mode="date"
+            isYearHidden
             label={t('track.stopSheet.startDate')}
             value={start.value.date}
             onChange={(date) => start.onChange({ date, time: start.value.time })}
           />
           <DateTimeField
             mode="date"
+            isYearHidden
             label={t('track.stopSheet.endDate')}
             value={end.value.date}
             onChange={(date) =>

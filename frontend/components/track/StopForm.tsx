@@ -49,10 +49,13 @@ export function StopForm({ request, draftRef, onClose }: StopFormProps) {
     <BottomSheet
       onClose={onClose}
       footer={
-        <ButtonRow>
-          <Button variant="destructive" label={t('common.discard')} onPress={run.discard} />
-          <Button label={t('common.save')} onPress={form.submit} isBusy={form.isSubmitting} />
-        </ButtonRow>
+        <>
+          <WorkedTimeLine parts={parts} />
+          <ButtonRow>
+            <Button variant="destructive" label={t('common.discard')} onPress={run.discard} />
+            <Button label={t('common.save')} onPress={form.submit} isBusy={form.isSubmitting} />
+          </ButtonRow>
+        </>
       }
     >
       <View>
@@ -93,7 +96,6 @@ export function StopForm({ request, draftRef, onClose }: StopFormProps) {
         Input={BottomSheetTextInput}
       />
       <ModeField {...form.bindField('mode')} />
-      <WorkedTimeLine parts={parts} />
     </BottomSheet>
   );
 }

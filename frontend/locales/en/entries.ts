@@ -49,7 +49,7 @@ export const entries: typeof german = {
   },
   warnings: {
     overlapTitle: 'Times overlap',
-    overlap: 'On {{date}} there already is {{times}} for {{project}}.',
+    overlap: 'You already have {{times}} on {{date}} for {{project}}.',
     sheetResetTitle: 'The status will be reset',
     sheetReset:
       'The {{month}} timesheet for {{customer}} is marked “{{status}}”. This change sets it back to “Recorded” and removes any signatures.',
