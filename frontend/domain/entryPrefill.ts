@@ -2,10 +2,9 @@ import type { AppData } from '@/models/appData';
 
 import { listActiveAssignments, listCustomerProjects } from './customers';
 import type { EntryFields } from './entryChanges';
-import { formatMinuteOfDay, parseMinuteOfDay } from './localTime';
+import { formatMinuteOfDay, MINUTES_PER_DAY, parseMinuteOfDay } from './localTime';
 import { findLatestEntry } from './recentUse';
 
-const MINUTES_PER_DAY = 24 * 60;
 const FOLLOW_UP_MINUTES = 60;
 const DEFAULT_TIMES = { start: '09:00', end: '17:00', breakMinutes: 0, breakAuto: true };
 

@@ -1,6 +1,7 @@
 import { createLocalInstant, getLocalDate, padTwoDigits } from './calendar';
 
 export const MILLISECONDS_PER_MINUTE = 60_000;
+export const MINUTES_PER_DAY = 24 * 60;
 export const END_OF_DAY = '24:00';
 
 /** A wall-clock time with the UTC offset that makes it one instant. */
@@ -67,4 +68,24 @@ export function resolveLocalTime(date: string, time: string): LocalTime | undefi
   const exists =
     time === END_OF_DAY || instant.getHours() * 60 + instant.getMinutes() === minuteOfDay;
   return exists ? createLocalTime(date, time, getEpochMinute(instant)) : undefined;
+}
+
+/** A time that was either recorded, with its UTC offset, or typed, without one. */
+export interface TimeInput {
+  date: string;
+  time: string;
+  utcOffsetMinutes?: number;
+}
+
+/** Returns undefined for a typed time that the change to daylight saving time skips. */
+export function resolveEpochMinute({
+  date,
+  time,
+  utcOffsetMinutes,
+}: TimeInput): number | undefined {
+  const localTime =
+    utcOffsetMinutes === undefined
+      ? resolveLocalTime(date, time)
+      : { date, time, utcOffsetMinutes };
+  return localTime && convertToEpochMinute(localTime);
 }

@@ -5,24 +5,17 @@ import type { EntryTimes } from '@/models/timeEntry';
 import { applyBreak, type BreakErrorCode } from './breaks';
 import { shiftDate } from './calendar';
 import {
-  convertToEpochMinute,
   convertToLocalEndTime,
   convertToLocalTime,
   getEpochMinute,
   normalizeEndTime,
-  resolveLocalTime,
+  resolveEpochMinute,
+  type TimeInput,
 } from './localTime';
 import { splitAtMidnight } from './midnightSplit';
 import { getElapsedSeconds, getRunEnd, listPauseRanges } from './timer';
 
 const FORGOTTEN_TIMER_SECONDS = 12 * 3600;
-
-export interface TimeInput {
-  date: string;
-  time: string;
-  /** Present while the time is the one that the timer recorded. */
-  utcOffsetMinutes?: number;
-}
 
 export interface RunInput {
   start: TimeInput;
@@ -69,14 +62,6 @@ export function createRunInput(timer: RunningTimer, stoppedAt: Date): RunInput {
 export function createEndInput(startDate: string, date: string, time: string): TimeInput {
   const isLaterMidnight = time === '00:00' && date > startDate;
   return { date: isLaterMidnight ? shiftDate(date, -1) : date, time: normalizeEndTime(time) };
-}
-
-function resolveEpochMinute({ date, time, utcOffsetMinutes }: TimeInput): number | undefined {
-  const localTime =
-    utcOffsetMinutes === undefined
-      ? resolveLocalTime(date, time)
-      : { date, time, utcOffsetMinutes };
-  return localTime && convertToEpochMinute(localTime);
 }
 
 export function resolveRun(input: RunInput, timer: RunningTimer, autoBreak: boolean): RunResult {

@@ -45,7 +45,7 @@ export function useAppForm<Values extends FormikValues>(config: AppFormConfig<Va
     values: formik.values,
     hasChanges: formik.dirty,
     isSubmitting: submission.isRunning,
-    submit: () => void submission.run(),
+    submit: () => void submission.runAction(),
     getError,
     setValue,
     /** The `value`, `onChange` and `error` props of a field component. */

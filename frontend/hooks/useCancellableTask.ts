@@ -1,18 +1,18 @@
 import { useEffect, useRef, useState } from 'react';
 
-/** Runs one task at a time with a signal that `cancel`, and leaving the screen, abort. */
+/** Runs one task at a time with a signal that `cancelTask`, and leaving the screen, abort. */
 export function useCancellableTask() {
   const controllerRef = useRef<AbortController>(undefined);
   const [isRunning, setIsRunning] = useState(false);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  function cancel() {
+  function cancelTask() {
     controllerRef.current?.abort();
     setIsRunning(false);
   }
 
   /** Resolves with undefined after a cancellation, whatever the task then does. */
-  async function run<Result>(
+  async function runTask<Result>(
     task: (signal: AbortSignal) => Promise<Result>,
   ): Promise<Result | undefined> {
     controllerRef.current?.abort();
@@ -31,5 +31,5 @@ export function useCancellableTask() {
     }
   }
 
-  return { run, cancel, isRunning };
+  return { runTask, cancelTask, isRunning };
 }

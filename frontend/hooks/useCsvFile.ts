@@ -34,7 +34,7 @@ export function useCsvFile() {
     return 'problem' in result ? { error: describeCsvProblem(result.problem, localizer) } : result;
   }
 
-  const { run, isRunning } = useExclusiveAction(async () => {
+  const { runAction, isRunning } = useExclusiveAction(async () => {
     try {
       const picked = await documentPicker.pickDocument(MIME_TYPES);
       if (picked)
@@ -48,5 +48,5 @@ export function useCsvFile() {
     }
   });
 
-  return { selection, pickFile: run, isReading: isRunning };
+  return { selection, pickFile: runAction, isReading: isRunning };
 }

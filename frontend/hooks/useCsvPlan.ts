@@ -64,12 +64,12 @@ export function useCsvPlan(file: CsvFile | undefined) {
 
   return {
     answers,
-    answer: (changes: CsvAnswers) => setAnswers({ ...answers, ...changes }),
+    changeAnswers: (changes: CsvAnswers) => setAnswers({ ...answers, ...changes }),
     plan,
     isPlanning,
     progress,
     canImport,
-    importEntries: importAction.run,
+    importEntries: importAction.runAction,
     isImporting: importAction.isRunning,
   };
 }

@@ -31,7 +31,7 @@ export function useEntryForm({ id, fields, original }: EntryDraft) {
   const resolveValues = (values: EntryValues) =>
     resolveEntryTimes(values, data.settings.autoBreak, original);
 
-  async function save(values: EntryValues): Promise<boolean> {
+  async function saveValues(values: EntryValues): Promise<boolean> {
     const { times } = resolveValues(values);
     if (!times) return false;
     const { projectId, description, mode } = values;
@@ -52,7 +52,7 @@ export function useEntryForm({ id, fields, original }: EntryDraft) {
       ...translateTimeErrors(resolveValues(values).errors, t),
       description: checkLength(values.description, MAX_DESCRIPTION_LENGTH, t),
     }),
-    save,
+    save: saveValues,
   });
 
   /** A new entry takes the project's mode. A stored one keeps the mode that it was worked in. */
@@ -61,7 +61,7 @@ export function useEntryForm({ id, fields, original }: EntryDraft) {
     if (!original) form.setValue('mode', getById(data.projects, projectId).defaultMode);
   }
 
-  async function remove() {
+  async function requestDelete() {
     if (!original || !(await confirmDelete(original))) return;
     if (await commit((current) => deleteEntry(current, id), t('entries.delete.done')))
       leaveScreen();
@@ -73,6 +73,6 @@ export function useEntryForm({ id, fields, original }: EntryDraft) {
     projectColor: findById(data.projects, form.values.projectId)?.color,
     isAutoBreakOn: data.settings.autoBreak || original?.breakAuto === true,
     selectProject,
-    remove,
+    requestDelete,
   };
 }

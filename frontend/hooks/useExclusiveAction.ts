@@ -8,7 +8,7 @@ export function useExclusiveAction<Args extends unknown[]>(
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 
-  async function run(...args: Args): Promise<void> {
+  async function runAction(...args: Args): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
@@ -20,5 +20,5 @@ export function useExclusiveAction<Args extends unknown[]>(
     }
   }
 
-  return { run, isRunning };
+  return { runAction, isRunning };
 }

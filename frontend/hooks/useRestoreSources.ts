@@ -30,7 +30,7 @@ export function useRestoreSources(onRestored?: () => void) {
     );
   }, [services, reloadCount]);
 
-  async function restore(
+  async function restoreFromSource(
     readText: () => Promise<string | undefined>,
     describeError: (error: unknown) => string,
   ) {
@@ -46,18 +46,19 @@ export function useRestoreSources(onRestored?: () => void) {
     cloudListing,
     snapshots,
     isDownloading: download.isRunning,
-    cancelDownload: download.cancel,
+    cancelDownload: download.cancelTask,
     reload: () => {
       setCloudListing(undefined);
       setReloadCount(reloadCount + 1);
     },
     restoreCloudFile: ({ fileName }: CloudFile) =>
-      restore(
-        () => download.run((signal) => downloadCloudFile(services.cloudBackup, fileName, signal)),
+      restoreFromSource(
+        () =>
+          download.runTask((signal) => downloadCloudFile(services.cloudBackup, fileName, signal)),
         (error) => t(`backup.failures.${getCloudFailure(error)}`),
       ),
     restoreSnapshot: ({ fileName }: Snapshot) =>
-      restore(
+      restoreFromSource(
         () => services.fileStore.snapshots.readText(fileName),
         () => t('backup.unreadableFile'),
       ),

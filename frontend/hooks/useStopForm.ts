@@ -44,7 +44,7 @@ export function useStopForm(request: StopRequest, initialDescription: string, on
     if (await commit(update, successMessage)) onClose();
   }
 
-  async function save(values: StopValues) {
+  async function saveEntries(values: StopValues) {
     const { description, mode } = values;
     const entries = resolveValues(values).parts.map((part) =>
       createEntry(
@@ -61,7 +61,7 @@ export function useStopForm(request: StopRequest, initialDescription: string, on
     );
   }
 
-  async function discard() {
+  async function discardRun() {
     const isConfirmed = await confirm({
       title: t('track.discard.title'),
       message: t('track.discard.message'),
@@ -82,7 +82,7 @@ export function useStopForm(request: StopRequest, initialDescription: string, on
       ...translateTimeErrors(resolveValues(values).errors, t),
       description: checkLength(values.description, MAX_DESCRIPTION_LENGTH, t),
     }),
-    onSubmit: save,
+    onSubmit: saveEntries,
   });
 
   const { start, end, breakText } = form.values;
@@ -95,7 +95,7 @@ export function useStopForm(request: StopRequest, initialDescription: string, on
     form,
     assignment,
     parts,
-    discard,
+    discardRun,
     breakText: isBreakFromPauses
       ? String(sumBy(parts, (part) => part.breakMinutes))
       : (breakText ?? ''),

@@ -81,7 +81,7 @@ export function useTemplateForm(customerId: string, extracted?: ExtractTemplateR
       commit((data) => saveTemplate(data, buildTemplate(values)), t('template.saved')),
   });
 
-  async function remove() {
+  async function requestDelete() {
     const isConfirmed = await confirm({
       title: t('template.delete.title'),
       message: t('template.delete.message'),
@@ -100,6 +100,6 @@ export function useTemplateForm(customerId: string, extracted?: ExtractTemplateR
     form,
     sheetLocalizer,
     previewTimesheet: { ...timesheet, template: buildTemplate(form.values) },
-    remove: storedTemplate && remove,
+    requestDelete: storedTemplate && requestDelete,
   };
 }

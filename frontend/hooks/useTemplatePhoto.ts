@@ -36,7 +36,7 @@ export function useTemplatePhoto(customerId: string) {
     if (photo.status === 'cameraDenied') setOpenDialog('cameraDenied');
     if (photo.status !== 'picked' || !(await obtainConsent())) return;
 
-    const extracted = await upload.run(async (signal) => {
+    const extracted = await upload.runTask(async (signal) => {
       const imageBase64 = await photoPicker.encodePhoto(photo.uri);
       return templateExtractor.extractTemplate({ imageBase64, language }, { signal });
     });
@@ -58,7 +58,7 @@ export function useTemplatePhoto(customerId: string) {
     openDialog,
     hasFailed,
     isUploading: upload.isRunning,
-    cancelUpload: upload.cancel,
+    cancelUpload: upload.cancelTask,
     askForSource: () => setOpenDialog('source'),
     closeDialog: () => setOpenDialog(undefined),
     selectSource,

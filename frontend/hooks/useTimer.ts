@@ -43,7 +43,7 @@ export function useTimer() {
     if (await commit(update)) haptics.playImpact();
   }
 
-  async function start({ project }: Assignment) {
+  async function startRun({ project }: Assignment) {
     const now = getNow();
     if (!timer) return commitWithImpact((current) => startTimer(current, project.id, now));
 
@@ -58,7 +58,7 @@ export function useTimer() {
     if (isConfirmed) setStopRequest({ timer, stoppedAt: now, nextProjectId: project.id });
   }
 
-  function stop() {
+  function stopRun() {
     if (!timer) return;
     haptics.playImpact();
     setStopRequest({ timer, stoppedAt: getNow() });
@@ -76,8 +76,8 @@ export function useTimer() {
     recentAssignments,
     hasCustomers: data.customers.length > 0,
     stopRequest,
-    start,
-    stop,
+    startRun,
+    stopRun,
     togglePause,
     selectProject: (projectId: string) => commit((current) => selectProject(current, projectId)),
     closeStopSheet: () => setStopRequest(undefined),

@@ -33,7 +33,7 @@ export function useTimesheetExport(key: SheetKey) {
     return services.pdfRenderer.renderPdf(renderTimesheetHtml(timesheet, localizer, fonts));
   }
 
-  const { run, isRunning } = useExclusiveAction(async (format: ExportFormat) => {
+  const { runAction, isRunning } = useExclusiveAction(async (format: ExportFormat) => {
     setLastFormat(format);
     const { data } = store.getState();
     const timesheet = buildTimesheet(data, key);
@@ -51,5 +51,5 @@ export function useTimesheetExport(key: SheetKey) {
     });
   });
 
-  return { exportFile: run, busyFormat: isRunning ? lastFormat : undefined };
+  return { exportFile: runAction, busyFormat: isRunning ? lastFormat : undefined };
 }

@@ -12,7 +12,10 @@ import type { ScreenProps } from '@/navigation/routes';
 export function TemplateReviewScreen({ route }: ScreenProps<'TemplateReview'>) {
   const { customerId, extracted } = route.params;
   const { t } = useLocalizer();
-  const { form, sheetLocalizer, previewTimesheet, remove } = useTemplateForm(customerId, extracted);
+  const { form, sheetLocalizer, previewTimesheet, requestDelete } = useTemplateForm(
+    customerId,
+    extracted,
+  );
   return (
     <FormScreen
       title={t(extracted ? 'template.reviewTitle' : 'template.editTitle')}
@@ -30,12 +33,12 @@ export function TemplateReviewScreen({ route }: ScreenProps<'TemplateReview'>) {
       />
       <ColumnEditor {...form.bindField('columns')} sheetLocalizer={sheetLocalizer} />
       <HeaderFieldEditor {...form.bindField('headerFields')} />
-      {remove && !extracted && (
+      {requestDelete && !extracted && (
         <Button
           isCompact
           variant="destructive"
           label={t('template.delete.button')}
-          onPress={remove}
+          onPress={requestDelete}
         />
       )}
     </FormScreen>

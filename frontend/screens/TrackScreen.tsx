@@ -20,7 +20,7 @@ export function TrackScreen() {
       {customer?.monthlyBudgetHours !== undefined && (
         <BudgetCard customerId={customer.id} budgetHours={customer.monthlyBudgetHours} />
       )}
-      <RecentProjects assignments={controls.recentAssignments} onStart={controls.start} />
+      <RecentProjects assignments={controls.recentAssignments} onStart={controls.startRun} />
       <StopSheet request={controls.stopRequest} onClose={controls.closeStopSheet} />
     </ScrollScreen>
   );

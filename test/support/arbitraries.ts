@@ -3,8 +3,8 @@ import fc from 'fast-check';
 
 import { COLUMN_KEYS } from '@contracts/templateExtraction';
 
-import { padTwoDigits } from '@/domain/calendar';
 import { findEntryRuleViolation } from '@/domain/entryTimes';
+import { formatMinuteOfDay } from '@/domain/localTime';
 import type { AppData } from '@/models/appData';
 import { ROUNDING_MINUTES, type BillingTerms, type Customer } from '@/models/customer';
 import { WORK_MODES } from '@/models/fields';
@@ -24,10 +24,6 @@ function generateRecord<Model>(fields: Fields<Model>): fc.Arbitrary<Model> {
 
 function generateOptional<Value>(arbitrary: fc.Arbitrary<Value>) {
   return fc.option(arbitrary, { nil: undefined, freq: 3 });
-}
-
-function formatMinuteOfDay(minute: number): string {
-  return `${padTwoDigits(Math.floor(minute / 60))}:${padTwoDigits(minute % 60)}`;
 }
 
 const id = fc.noBias(fc.noShrink(fc.uuid()));

@@ -22,21 +22,23 @@ export function RestoreRow() {
 
 export function JsonExportRow() {
   const { t } = useLocalizer();
-  const { run, isRunning } = useDataExport();
+  const { runAction, isRunning } = useDataExport();
   return (
     <ListRow
       icon="export-variant"
       title={t('backup.exportJson')}
       isBusy={isRunning}
-      onPress={run}
+      onPress={runAction}
     />
   );
 }
 
 export function JsonImportRow() {
   const { t } = useLocalizer();
-  const { run, isRunning } = useJsonImport();
-  return <ListRow icon="import" title={t('backup.importJson')} isBusy={isRunning} onPress={run} />;
+  const { runAction, isRunning } = useJsonImport();
+  return (
+    <ListRow icon="import" title={t('backup.importJson')} isBusy={isRunning} onPress={runAction} />
+  );
 }
 
 export function CsvImportRow() {

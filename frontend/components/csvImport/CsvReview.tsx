@@ -36,7 +36,7 @@ export function CsvReview({ file, fileCard }: { file?: CsvFile; fileCard: ReactN
           file={file}
           rowsWithoutCustomerCount={plan?.rowsWithoutCustomerCount ?? 0}
           answers={review.answers}
-          onAnswer={review.answer}
+          onAnswer={review.changeAnswers}
         />
       )}
       {review.isPlanning && (

@@ -20,7 +20,8 @@ import type { MenuAction } from '../layouts/HeaderMenu';
 export function EntryForm({ draft }: { draft: EntryDraft }) {
   const navigation = useNavigation();
   const { t } = useLocalizer();
-  const { form, times, projectColor, isAutoBreakOn, selectProject, remove } = useEntryForm(draft);
+  const { form, times, projectColor, isAutoBreakOn, selectProject, requestDelete } =
+    useEntryForm(draft);
   const { projectId } = form.values;
   const projectOptions = useProjectOptions(draft.fields.projectId);
 
@@ -33,7 +34,12 @@ export function EntryForm({ draft }: { draft: EntryDraft }) {
           StackActions.replace('EntryEdit', { kind: 'duplicate', entryId: draft.id }),
         ),
     },
-    { label: t('common.delete'), icon: 'trash-can-outline', isDestructive: true, onPress: remove },
+    {
+      label: t('common.delete'),
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: requestDelete,
+    },
   ];
 
   return (

@@ -10,6 +10,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { spacing } from '@/theme/tokens';
 import { createStyleHook } from '@/theme/useTheme';
@@ -52,6 +53,8 @@ export function BottomSheet({ onClose, footer, children }: BottomSheetProps) {
   const topInset = useSafeAreaInsets().top + spacing.sm;
   const { height } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(0);
+  // The inset makes iOS scroll the field being typed in above the footer.
+  const contentInset = { bottom: useKeyboardHeight() > 0 ? footerHeight : 0 };
   const measuredFooter = (
     <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
       <Footer>{footer}</Footer>
@@ -79,6 +82,7 @@ export function BottomSheet({ onClose, footer, children }: BottomSheetProps) {
         >
           <BottomSheetScrollView
             keyboardShouldPersistTaps="handled"
+            contentInset={contentInset}
             contentContainerStyle={styles.content}
           >
             {children}

@@ -24,7 +24,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
     );
   }, []);
 
-  function answer(isConfirmed: boolean) {
+  function answerRequest(isConfirmed: boolean) {
     setPendingRequest(undefined);
     pendingRequest?.resolve(isConfirmed);
   }
@@ -38,12 +38,12 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
           <Dialog
             title={pendingRequest.title}
             message={pendingRequest.message}
-            onDismiss={() => answer(false)}
+            onDismiss={() => answerRequest(false)}
             actions={
               <DialogButtons
                 {...pendingRequest}
-                onConfirm={() => answer(true)}
-                onCancel={() => answer(false)}
+                onConfirm={() => answerRequest(true)}
+                onCancel={() => answerRequest(false)}
               />
             }
           />

@@ -83,7 +83,7 @@ export function SignatureArea({
   const confirm = useConfirm();
   const signatures = getPrintableSignatures(timesheet);
 
-  async function remove(signer: Signer) {
+  async function requestRemoval(signer: Signer) {
     const isConfirmed = await confirm({
       title: t('signing.remove.title'),
       message: t('signing.remove.message'),
@@ -110,7 +110,7 @@ export function SignatureArea({
             signer={signer}
             signature={signatures[signer]}
             onSign={() => onSign(signer)}
-            onRemove={() => remove(signer)}
+            onRemove={() => requestRemoval(signer)}
           />
         ))}
       </Card>

@@ -1,4 +1,5 @@
-import { createEndInput, type TimeInput } from '@/domain/runInput';
+import type { TimeInput } from '@/domain/localTime';
+import { createEndInput } from '@/domain/runInput';
 import { useLocalizer } from '@/hooks/useLocalizer';
 
 import { DateTimeField } from '../forms/DateTimeField';

@@ -52,7 +52,7 @@ export function StopForm({ request, draftRef, onClose }: StopFormProps) {
         <>
           <WorkedTimeLine parts={parts} />
           <ButtonRow>
-            <Button variant="destructive" label={t('common.discard')} onPress={run.discard} />
+            <Button variant="destructive" label={t('common.discard')} onPress={run.discardRun} />
             <Button label={t('common.save')} onPress={form.submit} isBusy={form.isSubmitting} />
           </ButtonRow>
         </>

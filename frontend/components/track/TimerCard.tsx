@@ -26,7 +26,7 @@ export function TimerCard({ controls }: { controls: TimerControls }) {
         {timer && <TimerStatus timer={timer} />}
       </View>
       {isForgotten && (
-        <Notice tone="warning" message={t('track.forgotten')} onPress={controls.stop} />
+        <Notice tone="warning" message={t('track.forgotten')} onPress={controls.stopRun} />
       )}
       {timer ? (
         <ButtonRow>
@@ -36,14 +36,14 @@ export function TimerCard({ controls }: { controls: TimerControls }) {
             label={t(isPaused ? 'track.resume' : 'track.pause')}
             onPress={controls.togglePause}
           />
-          <Button icon="stop" label={t('track.stop')} onPress={controls.stop} />
+          <Button icon="stop" label={t('track.stop')} onPress={controls.stopRun} />
         </ButtonRow>
       ) : (
         <Button
           icon="play"
           label={t('track.start')}
           isDisabled={!assignment}
-          onPress={() => assignment && controls.start(assignment)}
+          onPress={() => assignment && controls.startRun(assignment)}
         />
       )}
     </Card>

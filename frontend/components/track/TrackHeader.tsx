@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -6,7 +7,7 @@ import { useWeekHours } from '@/hooks/useWeekHours';
 import { HEADER_FONT_SCALE, TabHeader } from '../layouts/Header';
 import { Text } from '../Text';
 
-export function TrackHeader() {
+export const TrackHeader = memo(function TrackHeader() {
   const { t, formatHours, formatLongDay } = useLocalizer();
   const { today, days } = useWeekHours();
   const hundredths = days.find((day) => day.period === today)?.total ?? 0;
@@ -32,4 +33,4 @@ export function TrackHeader() {
       }
     />
   );
-}
+});

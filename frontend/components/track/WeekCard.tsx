@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { sumBy } from '@/domain/collections';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useWeekHours } from '@/hooks/useWeekHours';
@@ -9,7 +11,7 @@ import { Text } from '../Text';
 
 const FULL_DAY_HUNDREDTHS = 800;
 
-export function WeekCard() {
+export const WeekCard = memo(function WeekCard() {
   const { t, formatHours, formatWeekday, formatLongDay } = useLocalizer();
   const { today, days } = useWeekHours();
   return (
@@ -32,4 +34,4 @@ export function WeekCard() {
       />
     </Card>
   );
-}
+});

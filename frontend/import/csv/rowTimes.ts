@@ -1,6 +1,6 @@
 /** Turns a row's dates and times into a range of minutes in the device's time zone. */
 import { shiftDate } from '@/domain/calendar';
-import { convertToEpochMinute, formatMinuteOfDay, resolveLocalTime } from '@/domain/localTime';
+import { formatMinuteOfDay, resolveEpochMinute } from '@/domain/localTime';
 import type { MinuteRange } from '@/domain/midnightSplit';
 
 import { parseDate, type DateOrder } from './dateCells';
@@ -25,14 +25,8 @@ function getSecondOfDay({ minuteOfDay, second }: ClockTime): number {
   return minuteOfDay * 60 + second;
 }
 
-/** Returns undefined for a time that the change to daylight saving time skips. */
-function resolveEpochMinute(date: string, { minuteOfDay, utcOffsetMinutes }: ClockTime) {
-  const time = formatMinuteOfDay(minuteOfDay);
-  const localTime =
-    utcOffsetMinutes === undefined
-      ? resolveLocalTime(date, time)
-      : { date, time, utcOffsetMinutes };
-  return localTime && convertToEpochMinute(localTime);
+function resolveClockTime(date: string, { minuteOfDay, utcOffsetMinutes }: ClockTime) {
+  return resolveEpochMinute({ date, time: formatMinuteOfDay(minuteOfDay), utcOffsetMinutes });
 }
 
 export function resolveRowRange(row: CsvRow, dateOrder: DateOrder): RowRange | RowError {
@@ -55,9 +49,9 @@ export function resolveRowRange(row: CsvRow, dateOrder: DateOrder): RowRange | R
   const endsAtMidnight = getSecondOfDay(endTime) === 0;
   const endsNextDay = isEndEarlier && (row.endDate === '' || endsAtMidnight);
 
-  const start = resolveEpochMinute(date, startTime);
+  const start = resolveClockTime(date, startTime);
   if (start === undefined) return { code: 'timeDoesNotExist', value: row.start };
-  const end = resolveEpochMinute(endsNextDay ? shiftDate(date, 1) : statedEndDate, endTime);
+  const end = resolveClockTime(endsNextDay ? shiftDate(date, 1) : statedEndDate, endTime);
   if (end === undefined) return { code: 'timeDoesNotExist', value: row.end };
 
   const elapsedSeconds = (end - start) * 60 + endTime.second - startTime.second;

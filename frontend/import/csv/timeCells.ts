@@ -1,4 +1,5 @@
 /** Parses times of day. */
+import { MINUTES_PER_DAY } from '@/domain/localTime';
 
 export interface ClockTime {
   /** From 0 to 1440, which is 24:00. */
@@ -8,7 +9,6 @@ export interface ClockTime {
   utcOffsetMinutes?: number;
 }
 
-const MINUTES_PER_DAY = 24 * 60;
 const TIME =
   /^(\d{1,2})(?:([:.])([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?)?\s*(?:([ap])\.?\s?m\.?|(uhr|h)|(z|utc|[+-]\d\d:?\d\d))?$/i;
 const DATE_AND_TIME =
