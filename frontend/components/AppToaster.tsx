@@ -7,8 +7,8 @@ import { usePalette } from '@/theme/useTheme';
 
 import { Icon } from './Icon';
 
-/** Keeps a toast above the tab bar and a form's buttons. */
-const FOOTER_CLEARANCE = 84;
+/** Keeps a toast above the tab bar, the add button and a form's footer. */
+const FOOTER_CLEARANCE = 136;
 
 export function AppToaster() {
   const palette = usePalette();
