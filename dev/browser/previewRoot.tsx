@@ -2,6 +2,9 @@ import { use } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { App } from '@/App';
+import { fontFamilies } from '@/theme/fonts';
+import { darkPalette, lightPalette } from '@/theme/palette';
+import { BUTTON_HEIGHT, spacing } from '@/theme/tokens';
 
 import { createBrowserServices } from './browserServices';
 import { DevPanel } from './DevPanel';
@@ -15,15 +18,23 @@ function addFocusedInputAlias(): void {
   });
 }
 
-/** iOS draws no focus ring around a text field. */
-function hideInputOutlines(): void {
-  document.head.insertAdjacentHTML('beforeend', '<style>input:focus { outline: none }</style>');
+/** iOS draws no focus ring, and the browser shows a select element in place of the picker wheel. */
+const CONTROL_STYLES = `
+  input:focus { outline: none }
+  select {
+    min-height: ${BUTTON_HEIGHT}px; padding: 0 ${spacing.sm}px; border: 0; color: ${lightPalette.onSurface};
+    font: 17px ${fontFamilies.semiBold} !important; text-overflow: ellipsis;
+  }
+  @media (prefers-color-scheme: dark) { select { color: ${darkPalette.onSurface} } }`;
+
+function addControlStyles(): void {
+  document.head.insertAdjacentHTML('beforeend', `<style>${CONTROL_STYLES}</style>`);
 }
 
 /** In a wide window the app keeps a phone's size, with the panel beside it. */
 export function createPreviewRoot() {
   addFocusedInputAlias();
-  hideInputOutlines();
+  addControlStyles();
   const query = new URLSearchParams(location.search);
   const failures = new Set(query.get('failures')?.split(','));
   const servicesPromise = createBrowserServices(query, failures);

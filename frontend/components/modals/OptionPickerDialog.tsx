@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 
 import { fontFamilies } from '@/theme/fonts';
-import { BUTTON_HEIGHT, radius, spacing } from '@/theme/tokens';
+import { radius } from '@/theme/tokens';
 import { createStyleHook } from '@/theme/useTheme';
 
 import { PickerDialog, type PickerDialogProps } from './PickerDialog';
@@ -24,7 +24,7 @@ export function OptionPickerDialog<Value extends string>({
           selectedValue={draft}
           onValueChange={setDraft}
           accessibilityLabel={dialogProps.title}
-          style={[styles.picker, styles.item]}
+          style={styles.picker}
           itemStyle={styles.item}
         >
           {options.map(({ value, label }) => (
@@ -38,9 +38,6 @@ export function OptionPickerDialog<Value extends string>({
 
 const useStyles = createStyleHook((palette) => ({
   picker: {
-    minHeight: BUTTON_HEIGHT,
-    paddingHorizontal: spacing.sm,
-    borderWidth: 0,
     borderRadius: radius.button,
     backgroundColor: palette.surfaceVariant,
   },
