@@ -44,6 +44,11 @@ export function deriveMonthIndex(
   indexCache.set(entries, index);
 }
 
+/** Returns the months that have entries. */
+export function listMonthsNewestFirst(entries: TimeEntry[]): string[] {
+  return [...getMonthIndex(entries).keys()].sort().reverse();
+}
+
 export function listMonthEntries(entries: TimeEntry[], month: string): TimeEntry[] {
   return getMonthIndex(entries).get(month) ?? [];
 }

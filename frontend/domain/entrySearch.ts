@@ -1,6 +1,6 @@
 import type { TimeEntry } from '@/models/timeEntry';
 
-import { getMonthIndex } from './entryIndex';
+import { listMonthEntries, listMonthsNewestFirst } from './entryIndex';
 import { sortNewestFirst } from './recentUse';
 
 /**
@@ -20,10 +20,9 @@ export function searchEntries(
     return words.every((word) => description.includes(word));
   }
 
-  const index = getMonthIndex(entries);
   const matches: TimeEntry[] = [];
-  for (const month of [...index.keys()].sort().reverse()) {
-    matches.push(...sortNewestFirst(index.get(month)?.filter(isMatch) ?? []));
+  for (const month of listMonthsNewestFirst(entries)) {
+    matches.push(...sortNewestFirst(listMonthEntries(entries, month).filter(isMatch)));
     if (matches.length >= limit) break;
   }
   return matches.slice(0, limit);

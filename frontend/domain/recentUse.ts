@@ -4,7 +4,7 @@ import type { TimeEntry } from '@/models/timeEntry';
 
 import { memoizeByIdentity } from './collections';
 import { getAssignment, listActiveAssignments, type Assignment } from './customers';
-import { getMonthIndex, listMonthEntries } from './entryIndex';
+import { listMonthEntries, listMonthsNewestFirst } from './entryIndex';
 import { compareByStart } from './entryTimes';
 
 const RECENT_MONTH_COUNT = 6;
@@ -26,9 +26,8 @@ function listRecentValues<Value>(
   count: number,
   select: (entry: TimeEntry) => Value | undefined,
 ): Value[] {
-  const index = getMonthIndex(entries);
   const values = new Set<Value>();
-  for (const month of [...index.keys()].sort().reverse().slice(0, RECENT_MONTH_COUNT)) {
+  for (const month of listMonthsNewestFirst(entries).slice(0, RECENT_MONTH_COUNT)) {
     for (const entry of listNewestFirst(entries, month)) {
       if (values.size === count) return [...values];
       const value = select(entry);

@@ -9,13 +9,13 @@ type FieldErrors<Values> = { [Field in keyof Values]?: string };
 interface AppFormConfig<Values> {
   initialValues: Values;
   /** Returns a translated message for each invalid field. */
-  validate?: (values: Values) => FieldErrors<Values>;
+  validate: (values: Values) => FieldErrors<Values>;
   onSubmit: (values: Values) => Promise<unknown>;
 }
 
 /** Formik with the app's conventions: errors follow each edit, and a double tap submits once. */
 export function useAppForm<Values extends FormikValues>(config: AppFormConfig<Values>) {
-  const { initialValues, validate = () => ({}), onSubmit } = config;
+  const { initialValues, validate, onSubmit } = config;
   const { t } = useLocalizer();
   const formik = useFormik<Values>({
     initialValues,
@@ -29,7 +29,7 @@ export function useAppForm<Values extends FormikValues>(config: AppFormConfig<Va
     },
   });
   const submission = useExclusiveAction(formik.submitForm);
-  const errors: FieldErrors<Values> = validate(formik.values);
+  const errors = validate(formik.values);
 
   /** A field that is still empty shows its error only after an attempt to save. */
   function getError(field: keyof Values): string | undefined {
@@ -46,7 +46,6 @@ export function useAppForm<Values extends FormikValues>(config: AppFormConfig<Va
     hasChanges: formik.dirty,
     isSubmitting: submission.isRunning,
     submit: () => void submission.runAction(),
-    getError,
     setValue,
     /** The `value`, `onChange` and `error` props of a field component. */
     bindField: <Field extends keyof Values & string>(field: Field) => ({
